@@ -1,0 +1,11 @@
+import { fileURLToPath } from 'node:url'
+import { defineConfig } from 'vitest/config'
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
+  test: {
+    include: ['{src,scripts,test}/**/*.test.ts'],
+    setupFiles: ['test/setup/seed.ts'],
+    testTimeout: 120_000,
+  },
+})
