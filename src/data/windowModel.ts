@@ -1,0 +1,3 @@
+import type { WindowModel } from '@/domain/watchWindow'
+
+export const windowModel: WindowModel = null
