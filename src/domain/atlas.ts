@@ -47,6 +47,8 @@ export interface Station extends LatLng {
   routes: readonly string[]
   directions: Record<Direction, string>
   stepFree: 'yes' | 'partly' | 'no'
+  /** Stations that share it are joined indoors. A walk between two complexes is by the street. */
+  complexId: string
 }
 
 export interface RideTime {
