@@ -74,6 +74,23 @@ export function passRange({ anchor, pace }: Progress, courseMeters: number): Pas
   return { center, earliest: center - half, latest: center + half }
 }
 
+/** About when they passed a distance at or behind the anchor, at an even pace between sightings. */
+export function passedAt({ start, checkpoints, anchor }: Progress, courseMeters: number): Instant {
+  let before: Checkpoint = { courseMeters: 0, seenAt: start }
+  for (const after of checkpoints) {
+    if (after.courseMeters >= courseMeters) {
+      return before.seenAt + (courseMeters - before.courseMeters) * paceBetween(before, after)
+    }
+    before = after
+  }
+  return anchor.seenAt
+}
+
+/** Whole minutes behind the goal's even pace at the latest sighting. Ahead of it is negative. */
+export function minutesBehindGoal({ start, goalSeconds, anchor }: Progress): number {
+  return Math.round((anchor.seenAt - start - anchor.courseMeters * goalPace(goalSeconds)) / MINUTE)
+}
+
 /** How far along the course the runner should be. */
 export function estimatedMeters({ anchor, pace }: Progress, now: Instant): number {
   return Math.min(RACE_METERS, anchor.courseMeters + Math.max(0, now - anchor.seenAt) / pace)

@@ -96,6 +96,7 @@ export type Units = Settings['units']
 export type Stop = z.infer<typeof stopSchema>
 export type Place = z.infer<typeof placeSchema>
 export type Whereabouts = z.infer<typeof whereaboutsSchema>
+export type Fix = NonNullable<Whereabouts['fix']>
 export type Heading = NonNullable<Whereabouts['heading']>
 export type ScheduledNotification = z.infer<typeof notificationSchema>
 
