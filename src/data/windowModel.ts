@@ -1,3 +1,4 @@
 import type { WindowModel } from '@/domain/watchWindow'
+import fitted from './generated/windowModel.json'
 
-export const windowModel: WindowModel = null
+export const windowModel: WindowModel = fitted
