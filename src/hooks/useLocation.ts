@@ -1,0 +1,66 @@
+import { useEffect } from 'react'
+import { withFix, withoutFix } from '@/domain/edits/whereabouts'
+import type { LocationStatus } from '@/domain/situation'
+import { SECOND } from '@/domain/time'
+import { locator } from '@/services/location/locator'
+import type { Permission } from '@/services/permission'
+import { keeper } from '@/stores/dataStore'
+import { useDeviceStore } from '@/stores/deviceStore'
+import { useInForeground } from './useInForeground'
+
+/** After this long without a position, the app asks for a starting station. */
+const PATIENCE = 8 * SECOND
+/** "Approximate location" is kilometers off, and would name the wrong station. */
+const ROUGHEST_METERS = 500
+
+function notePermission(locationPermission: Permission): Permission {
+  useDeviceStore.setState({ locationPermission })
+  if (locationPermission !== 'granted') {
+    useDeviceStore.setState({ locationStatus: 'off' })
+    keeper.change(withoutFix)
+  }
+  return locationPermission
+}
+
+function watchPosition(): () => void {
+  useDeviceStore.setState({ locationStatus: 'searching' })
+  const giveUp = setTimeout(
+    () => useDeviceStore.setState({ locationStatus: 'unavailable' }),
+    PATIENCE,
+  )
+  const stop = locator.watch(({ lat, lng, accuracyMeters }) => {
+    if (accuracyMeters > ROUGHEST_METERS) return
+    clearTimeout(giveUp)
+    const reading = { lat, lng, at: Date.now() }
+    keeper.change((data) => withFix(data, reading))
+    useDeviceStore.setState({ locationStatus: 'on' })
+  })
+  return () => {
+    clearTimeout(giveUp)
+    stop()
+  }
+}
+
+/** Follows the phone's position while the app is open and allowed to. It never prompts. */
+export function useLocationWatch(): void {
+  const inForeground = useInForeground()
+  const allowed = useDeviceStore(({ locationPermission }) => locationPermission === 'granted')
+  useEffect(() => {
+    if (inForeground) void locator.permission().then(notePermission)
+  }, [inForeground])
+  useEffect(() => (inForeground && allowed ? watchPosition() : undefined), [inForeground, allowed])
+}
+
+const request = (): Promise<Permission> => locator.requestPermission().then(notePermission)
+
+export function useLocationAccess(): {
+  permission: Permission | null
+  status: LocationStatus
+  request: () => Promise<Permission>
+} {
+  return {
+    permission: useDeviceStore(({ locationPermission }) => locationPermission),
+    status: useDeviceStore(({ locationStatus }) => locationStatus),
+    request,
+  }
+}
