@@ -22,8 +22,9 @@ export class DataKeeper {
     problem: null,
   }))
 
-  /** Changes made while storage is unread, to make again on what it turns out to hold. */
-  private earlyChanges: Change[] | null = []
+  private isRead = false
+  /** Changes that storage does not hold yet. Each read makes them again on what it finds. */
+  private unsaved: Change[] = []
   /** Stored text that must be set aside before the next write. */
   private flawedText: string | null = null
   private saved: UserData | null = null
@@ -32,11 +33,11 @@ export class DataKeeper {
   constructor(private readonly storage: typeof deviceStorage) {}
 
   load(): Promise<void> {
-    this.earlyChanges ??= []
     return this.inTurn(async () => {
       try {
         this.adopt(await this.storage.read())
       } catch {
+        this.isRead = false
         this.store.setState({ loaded: true, problem: 'read-failed' })
       }
       await this.write()
@@ -44,21 +45,21 @@ export class DataKeeper {
   }
 
   change(change: Change): void {
-    this.earlyChanges?.push(change)
+    this.unsaved.push(change)
     this.store.setState(({ data }) => ({ data: change(data) }))
     void this.inTurn(() => this.write())
   }
 
   /** Tries the failed read or save again. */
   retry(): Promise<void> {
-    return this.earlyChanges ? this.load() : this.inTurn(() => this.write())
+    return this.isRead ? this.inTurn(() => this.write()) : this.load()
   }
 
   /** Rejects, and keeps the data on screen, when storage could not be erased. */
   erase(): Promise<void> {
     return this.inTurn(async () => {
       await this.storage.erase()
-      this.earlyChanges = null
+      this.unsaved = []
       this.adopt(null)
     })
   }
@@ -71,25 +72,26 @@ export class DataKeeper {
 
   private adopt(text: string | null): void {
     const { data, flaw } = text === null ? { data: FRESH_DATA, flaw: null } : fromStoredText(text)
-    const changes = this.earlyChanges ?? []
-    this.earlyChanges = null
+    this.isRead = true
     this.flawedText = flaw && text
     this.saved = flaw ? null : data
     this.store.setState({
-      data: changes.reduce((changed, change) => change(changed), data),
+      data: this.unsaved.reduce((changed, change) => change(changed), data),
       loaded: true,
       problem: flaw,
     })
   }
 
   private async write(): Promise<void> {
+    if (!this.isRead) return
     const { data } = this.store.getState()
-    if (this.earlyChanges || data === this.saved) return
+    const covered = this.unsaved.length
     try {
       if (this.flawedText !== null) await this.storage.setAside(this.flawedText)
       this.flawedText = null
-      await this.storage.write(toStoredText(data))
+      if (data !== this.saved) await this.storage.write(toStoredText(data))
       this.saved = data
+      this.unsaved.splice(0, covered)
       if (this.store.getState().problem === 'save-failed') this.store.setState({ problem: null })
     } catch {
       this.store.setState({ problem: 'save-failed' })
