@@ -16,6 +16,14 @@ const light = {
   warning: '#8A5200',
   warningTint: '#FBEFD6',
   danger: '#B3245A',
+  dangerTint: '#FBE7EE',
+  /** Dims the screen behind a sheet or a dialog. */
+  scrim: '#0B171480',
+  /** The dark pill of the tab bar and the toast, with its text and its accent. */
+  glass: '#1B2B26F7',
+  glassBorder: '#1B2B26',
+  onGlass: '#EAEFEC',
+  accentOnGlass: '#3DDFB1',
 }
 
 export type Colors = typeof light
@@ -36,6 +44,12 @@ const dark: Colors = {
   warning: '#F2B84B',
   warningTint: '#33301C',
   danger: '#FF6B5A',
+  dangerTint: '#35211E',
+  scrim: '#000000A6',
+  glass: '#223731F7',
+  glassBorder: '#355047',
+  onGlass: '#EAEFEC',
+  accentOnGlass: '#3DDFB1',
 }
 
 export const palettes: Record<Scheme, Colors> = { light, dark }
@@ -55,7 +69,13 @@ export const fonts = {
 } as const
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const
+export type Space = keyof typeof space
 export const radius = { sm: 10, md: 12, lg: 16, pill: 999 } as const
 
 /** The least height and width of anything that can be tapped. */
 export const TARGET_SIZE = 44
+export const MAX_CONTENT_WIDTH = 640
+/** From this window width the tabs are a sidebar. */
+export const SIDEBAR_BREAKPOINT = 768
+/** Only what floats over the page casts a shadow. */
+export const FLOATING_SHADOW = '0 6px 24px #0B171433'

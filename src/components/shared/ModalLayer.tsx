@@ -1,0 +1,36 @@
+import { Portal } from '@gorhom/portal'
+import { useEffect, useEffectEvent, type ReactNode } from 'react'
+import { BackHandler, Keyboard, StyleSheet } from 'react-native'
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
+import type { ModalLayerProps } from './types'
+
+const FADE_MILLISECONDS = 150
+
+/** Draws over the whole app. It is no native modal, because iOS presents only one at a time. */
+export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactNode {
+  const close = useEffectEvent(onClose)
+
+  useEffect(() => {
+    Keyboard.dismiss()
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close()
+      return true
+    })
+    return () => back.remove()
+  }, [])
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        entering={FadeIn.duration(FADE_MILLISECONDS)}
+        exiting={FadeOut.duration(FADE_MILLISECONDS)}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </Animated.View>
+    </Portal>
+  )
+}

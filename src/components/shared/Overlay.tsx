@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { themedStyles } from '@/hooks/useColors'
+import { useIsTopOverlay } from '@/hooks/useOverlays'
+import { ModalLayer } from './ModalLayer'
+import { Toast } from './Toast'
+import type { ModalLayerProps } from './types'
+
+/** What sheets and dialogs share: a dimmed backdrop, and closing by a tap on it, Back or Escape. */
+export function Overlay({ label, onClose, children }: ModalLayerProps): ReactNode {
+  const styles = useStyles()
+  const isTop = useIsTopOverlay()
+  return (
+    <ModalLayer label={label} onClose={onClose}>
+      <View aria-hidden={!isTop} style={styles.layer}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={(event) => {
+            // A touch in a browser would go on to click whatever the backdrop covered.
+            event.preventDefault()
+            onClose()
+          }}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+        {children}
+        {isTop && <Toast edge="top" />}
+      </View>
+    </ModalLayer>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  layer: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  backdrop: { backgroundColor: colors.scrim },
+}))

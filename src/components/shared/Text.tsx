@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react'
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
+import type { Colors } from '@/constants/theme'
+import { scaleLimits, typeScale, type TextVariant } from '@/constants/typeScale'
+import { useColors } from '@/hooks/useColors'
+
+const TONES = {
+  text: 'text',
+  quiet: 'quiet',
+  accent: 'accentText',
+  warning: 'warning',
+  danger: 'danger',
+  onAccent: 'onAccent',
+  onText: 'onText',
+  onGlass: 'onGlass',
+  accentOnGlass: 'accentOnGlass',
+} satisfies Record<string, keyof Colors>
+
+/** The colors that text and icons may take. */
+export type Tone = keyof typeof TONES
+
+export function useTone(tone: Tone): string {
+  return useColors()[TONES[tone]]
+}
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant
+  tone?: Tone
+  align?: keyof typeof alignments
+}
+
+/** All of the app's text. Pass `role="heading"` where it heads a section. */
+export function Text({
+  variant = 'body',
+  tone = variant === 'label' ? 'quiet' : 'text',
+  align,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const color = useTone(tone)
+  return (
+    <NativeText
+      maxFontSizeMultiplier={scaleLimits[variant]}
+      style={[styles.text, variants[variant], { color }, align && alignments[align], style]}
+      {...rest}
+    />
+  )
+}
+
+const variants = StyleSheet.create(typeScale)
+const alignments = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+})
+// In a row, phones wrap text only if it may shrink.
+const styles = StyleSheet.create({ text: { flexShrink: 1 } })

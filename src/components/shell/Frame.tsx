@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react'
+import { KeyboardAvoidingView } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Column, Toast } from '@/components/shared'
+import { themedStyles } from '@/hooks/useColors'
+import { useToastLifetime } from '@/hooks/useFeedback'
+import { useIsCovered } from '@/hooks/useOverlays'
+
+/**
+ * Clears the status bar and the keyboard once for the whole window, so bars can stand above the
+ * screens. Android needs the padding too: an edge-to-edge window does not shrink for the keyboard.
+ */
+export function Frame({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles()
+  const { top, left, right, bottom } = useSafeAreaInsets()
+  const isCovered = useIsCovered()
+  useToastLifetime()
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!isCovered}
+      // The room that footers leave for the home bar may slide under the keyboard.
+      keyboardVerticalOffset={-bottom}
+      style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <Column grow role="main" aria-hidden={isCovered}>
+        {children}
+        {!isCovered && <Toast edge="bottom" />}
+      </Column>
+    </KeyboardAvoidingView>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({ frame: { flex: 1, backgroundColor: colors.page } }))

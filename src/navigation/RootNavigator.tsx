@@ -1,0 +1,77 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useMemo, type ReactNode } from 'react'
+import { palettes, type Scheme } from '@/constants/theme'
+import { useScheme } from '@/hooks/useColors'
+import { AboutScreen } from '@/screens/AboutScreen'
+import { DashboardScreen } from '@/screens/DashboardScreen'
+import { DayPlanScreen } from '@/screens/DayPlanScreen'
+import { RunnerFormScreen } from '@/screens/RunnerFormScreen'
+import { SpotScreen } from '@/screens/SpotScreen'
+import { WelcomeScreen } from '@/screens/WelcomeScreen'
+import { linking } from './linking'
+import { navigationRef, type StackParams } from './routes'
+import { TabNavigator } from './TabNavigator'
+
+const Stack = createNativeStackNavigator<StackParams>()
+
+const HOME = { routes: [{ name: 'Tabs' }] }
+const DOCUMENT_TITLE = {
+  formatter: (options?: { title?: string }): string =>
+    options?.title ? `${options.title} · Cheerstop` : 'Cheerstop',
+}
+
+function navigationTheme(scheme: Scheme): Theme {
+  const colors = { ...DefaultTheme.colors, background: palettes[scheme].page }
+  return { ...DefaultTheme, dark: scheme === 'dark', colors }
+}
+
+interface RootNavigatorProps {
+  onboarded: boolean
+  /** Starts at Runners whatever the link, since after a crash the link may lead back to it. */
+  startAtHome: boolean
+}
+
+/** Every screen is pushed, never presented as a native modal, so overlays stay on top. */
+export function RootNavigator({ onboarded, startAtHome }: RootNavigatorProps): ReactNode {
+  const scheme = useScheme()
+  const theme = useMemo(() => navigationTheme(scheme), [scheme])
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      initialState={startAtHome ? HOME : undefined}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {onboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="RunnerForm"
+              component={RunnerFormScreen}
+              options={({ route }) => ({
+                title: route.params?.runnerId ? 'Edit runner' : 'Add runner',
+              })}
+            />
+            <Stack.Screen
+              name="Dashboard"
+              component={DashboardScreen}
+              options={{ title: 'Runner' }}
+            />
+            <Stack.Screen name="Spot" component={SpotScreen} options={{ title: 'Spot' }} />
+            <Stack.Screen
+              name="DayPlan"
+              component={DayPlanScreen}
+              options={{ title: 'Plan my day' }}
+            />
+            <Stack.Screen name="About" component={AboutScreen} options={{ title: 'About' }} />
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

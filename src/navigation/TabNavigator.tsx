@@ -1,0 +1,49 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs'
+import type { LucideIcon } from 'lucide-react-native'
+import Flag from 'lucide-react-native/icons/flag'
+import Settings2 from 'lucide-react-native/icons/settings-2'
+import Users from 'lucide-react-native/icons/users'
+import type { ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { enableScreens } from 'react-native-screens'
+import { SIDEBAR_BREAKPOINT } from '@/constants/theme'
+import { RaceInfoScreen } from '@/screens/RaceInfoScreen'
+import { RunnersScreen } from '@/screens/RunnersScreen'
+import { SettingsScreen } from '@/screens/SettingsScreen'
+import { PillTabBar } from './PillTabBar'
+import type { TabParams } from './routes'
+import { SideTabBar } from './SideTabBar'
+
+// Off by default on the web, where the keyboard could then reach the controls of hidden tabs.
+enableScreens()
+
+const Tab = createBottomTabNavigator<TabParams>()
+
+function tabOptions(title: string, Drawing: LucideIcon): BottomTabNavigationOptions {
+  return { title, tabBarIcon: ({ color, size }) => <Drawing color={color} size={size} /> }
+}
+
+export function TabNavigator(): ReactNode {
+  const isWide = useWindowDimensions().width >= SIDEBAR_BREAKPOINT
+  return (
+    <Tab.Navigator
+      tabBar={(props) => (isWide ? <SideTabBar {...props} /> : <PillTabBar {...props} />)}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+    >
+      <Tab.Screen name="Runners" component={RunnersScreen} options={tabOptions('Runners', Users)} />
+      <Tab.Screen
+        name="RaceInfo"
+        component={RaceInfoScreen}
+        options={tabOptions('Race info', Flag)}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tabOptions('Settings', Settings2)}
+      />
+    </Tab.Navigator>
+  )
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+import { Screen, ScreenHeader, Wordmark } from '@/components/shared'
+
+export function WelcomeScreen(): ReactNode {
+  return <Screen header={<ScreenHeader title={<Wordmark />} />} />
+}
