@@ -22,12 +22,7 @@ const BOROUGHS: Record<string, Borough> = {
 const STEP_FREE: Record<string, Stop['stepFree']> = { 0: 'no', 1: 'yes', 2: 'partly' }
 
 type ListColumn =
-  | 'GTFS Stop ID'
-  | 'Complex ID'
-  | 'Line'
-  | 'Borough'
-  | 'ADA'
-  | `${'North' | 'South'} Direction Label`
+  'GTFS Stop ID' | 'Complex ID' | 'Borough' | 'ADA' | `${'North' | 'South'} Direction Label`
 type StopColumn = `stop_${'id' | 'name' | 'lat' | 'lon'}` | 'parent_station'
 type TripColumn = `${'trip' | 'route' | 'service' | 'direction'}_id` | 'trip_headsign'
 type CallColumn =
@@ -51,7 +46,6 @@ function readStops(stationList: string, rows: Record<StopColumn, string>[]): Sto
       lng: Number(stop_lon),
       borough: present(BOROUGHS[row.Borough], `the borough of ${id}`),
       complexId: row['Complex ID'],
-      track: row.Line,
       labels: { N: row['North Direction Label'], S: row['South Direction Label'] },
       stepFree: present(STEP_FREE[row.ADA], `the step-free status of ${id}`),
     }

@@ -1,6 +1,7 @@
 import type { RideLeg } from '@/domain/atlas'
 import { groupBy, quantile } from './collections'
 import { regularLines, usualDestinations } from './departures'
+import { headingOf } from './headings'
 import { callsAfter, runsAllDay } from './timetable'
 import type { Departure, Timetable } from './timetable'
 
@@ -45,6 +46,7 @@ export function legsFrom(timetable: Timetable, fromStationId: string): TimedLeg[
     return {
       routes: alike.map(([{ trip }]) => trip.route),
       direction,
+      heading: headingOf(timetable, alike),
       fromStationId,
       toStationId,
       stops,

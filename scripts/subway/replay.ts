@@ -2,8 +2,9 @@
 import type { RideLeg } from '@/domain/atlas'
 import { HOUR, SECOND, newYorkWallClock, onRaceDay } from '@/domain/time'
 import type { Instant } from '@/domain/time'
+import { changeSeconds } from './changes'
 import { firstPassing } from './collections'
-import { USUAL_CHANGE_SECONDS, callsAfter, walkSeconds } from './timetable'
+import { callsAfter, walkSeconds } from './timetable'
 import type { Timetable } from './timetable'
 
 export interface Route<Leg extends RideLeg = RideLeg> {
@@ -27,12 +28,6 @@ function findTrains({ departures }: Timetable, leg: RideLeg): Train[] {
       const end = callsAfter(train).find(({ stationId }) => stationId === leg.toStationId)
       return end ? [{ departure: train.departure, arrival: end.arrival }] : []
     })
-}
-
-function changeSeconds({ transfers }: Timetable, off: RideLeg, on: RideLeg): number {
-  const listed = transfers.get(off.toStationId)?.get(on.fromStationId) ?? Infinity
-  // The feed's zero for a change across the platform cannot hold for the other direction.
-  return off.direction === on.direction ? listed : Math.max(listed, USUAL_CHANGE_SECONDS)
 }
 
 /** Prepares routes to be followed many times. A journey that runs out of trains ends at Infinity. */

@@ -1,6 +1,7 @@
 // Chooses the one route to show between two stations, by following each candidate all day.
 import type { RideTime } from '@/domain/atlas'
 import { minBy } from '@/utils/lists'
+import { crossoverIds, turnsBack } from './changes'
 import { groupBy, mean, quantile } from './collections'
 import { legsFrom } from './legs'
 import type { TimedLeg } from './legs'
@@ -14,8 +15,8 @@ const CHANGE_MINUTES = 5
 /** The share of departures that the wait allowance covers. */
 const COVERED_SHARE = 0.9
 /** What a change must save, waits included, to be worth a visitor's trouble. */
-const CHANGE_PENALTY_SECONDS = 240
-const MOST_LEGS = 5
+const CHANGE_PENALTY_SECONDS = 5 * 60
+const MOST_LEGS = 4
 
 /** Every minute of the daytime. */
 const STARTS = Array.from(
@@ -39,6 +40,7 @@ export function createRouter(timetable: Timetable): (toStationId: string) => Rid
   const stationIds = [...timetable.stops.keys()]
   const allLegs = stationIds.flatMap((id) => legsFrom(timetable, id))
   const legsInto = groupBy(allLegs, ({ toStationId }) => toStationId)
+  const crossovers = crossoverIds(timetable)
   const journeyOf = createJourneys(timetable)
   const withinWalk = (id: string): string[] => [...(timetable.transfers.get(id)?.keys() ?? [])]
 
@@ -65,6 +67,7 @@ export function createRouter(timetable: Timetable): (toStationId: string) => Rid
       const penalty = round > 1 ? CHANGE_PENALTY_SECONDS : 0
       for (const rest of frontier) {
         for (const leg of withinWalk(rest.fromStationId).flatMap((id) => legsInto.get(id) ?? [])) {
+          if (turnsBack(leg, rest.legs[0]) && !crossovers.has(leg.toStationId)) continue
           const { fromStationId, direction, routes, seconds } = leg
           const train = `${fromStationId} ${direction} ${routes.join()}`
           const toBeat = best.get(train)?.cost ?? Infinity

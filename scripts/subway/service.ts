@@ -1,8 +1,12 @@
 import type { LineService } from '@/data/subwayTables'
 import { present } from '@/utils/lists'
 import { regularLines, usualDestinations } from './departures'
-import { DAYTIME } from './timetable'
-import type { Timetable } from './timetable'
+import type { Departure, Timetable } from './timetable'
+
+function minutesApart(line: readonly Departure[]): number {
+  const times = line.map(({ departure }) => departure)
+  return Math.round((Math.max(...times) - Math.min(...times)) / (times.length - 1) / 60)
+}
 
 /** The lines that leave from anywhere in a station's complex, its own platforms first. */
 export function deriveService(timetable: Timetable, stationId: string): LineService[] {
@@ -17,7 +21,7 @@ export function deriveService(timetable: Timetable, stationId: string): LineServ
         route: line[0].trip.route,
         direction: line[0].direction,
         destinations: usualDestinations(line),
-        everyMinutes: Math.round((DAYTIME.until - DAYTIME.from) / 60 / line.length),
+        everyMinutes: minutesApart(line),
       }))
       .sort((a, b) => a.route.localeCompare(b.route) || a.direction.localeCompare(b.direction)),
   )

@@ -2,22 +2,19 @@ import { LEG_ROW, NONE, ONWARD_ROW, RIDE_ROW } from '@/data/subwayTables'
 import type { RideTable, ServiceTable, Sign, StationTable, Stretch } from '@/data/subwayTables'
 import type { RideLeg } from '@/domain/atlas'
 import type { Row } from '@/utils/packedRows'
+import { packPath } from '@/utils/polyline'
 import { createPool } from './collections'
 import { createRouter } from './router'
 import { deriveService } from './service'
 import { deriveStations } from './stations'
 import type { Timetable } from './timetable'
 
-/** To about a meter. */
-const roundDegrees = (degrees: number): number => Number(degrees.toFixed(5))
-
 export function stationTable(timetable: Timetable): StationTable {
+  const stations = deriveStations(timetable)
   const stretches = createPool<Stretch>()
-  const rows: StationTable['rows'] = deriveStations(timetable).map((station) => [
+  const rows: StationTable['rows'] = stations.map((station) => [
     station.id,
     station.name,
-    roundDegrees(station.lat),
-    roundDegrees(station.lng),
     stretches.placeOf([
       station.borough,
       station.routes,
@@ -27,7 +24,7 @@ export function stationTable(timetable: Timetable): StationTable {
     station.stepFree,
     station.complexId,
   ])
-  return { stretches: stretches.values, rows }
+  return { stretches: stretches.values, points: packPath(stations), rows }
 }
 
 export function rideTable(timetable: Timetable, toStationIds: string[]): RideTable {
@@ -39,10 +36,10 @@ export function rideTable(timetable: Timetable, toStationIds: string[]): RideTab
 
   function chain([first, ...rest]: readonly RideLeg[]): Row<'leg' | 'onward'> {
     if (!first) return { leg: NONE, onward: NONE }
-    const { routes, direction, destinations } = first
+    const { routes, direction, heading, destinations } = first
     return {
       leg: legs.placeOf({
-        sign: signs.placeOf({ routes, direction, destinations }),
+        sign: signs.placeOf([routes, direction, heading, destinations]),
         from: stationIds.indexOf(first.fromStationId),
         to: stationIds.indexOf(first.toStationId),
         stops: first.stops,

@@ -7,8 +7,6 @@ export interface Stop extends LatLng {
   name: string
   borough: Borough
   complexId: string
-  /** The agency's name for the tracks, such as "Sea Beach". */
-  track: string
   labels: Record<Direction, string>
   stepFree: Station['stepFree']
 }
@@ -50,8 +48,10 @@ export interface Timetable {
 /** The hours in which spectators set off. */
 export const DAYTIME = { from: 8 * 3600, until: 18 * 3600 }
 
-/** The rarest regular trains are 24 minutes apart. A longer gap marks an odd trip or two. */
+/** The rarest regular trains are 30 minutes apart. A longer gap marks an odd trip or two. */
 const LONGEST_REGULAR_GAP = 40 * 60
+/** Night service lingers on Sundays: the 3, the 5 and the M start their full runs about now. */
+const FULL_SERVICE_FROM = 9 * 3600
 
 /** Assumed where the feed gives no time to change trains, and the least to cross the tracks. */
 export const USUAL_CHANGE_SECONDS = 180
@@ -63,7 +63,7 @@ export function isDaytime({ departure }: Pick<Call, 'departure'>): boolean {
 /** Whether these calls, in time order, keep coming all through the daytime. */
 export function runsAllDay(calls: readonly Call[]): boolean {
   const times = [...calls.filter(isDaytime).map(({ departure }) => departure), DAYTIME.until]
-  return times.every((time, i) => time - (times[i - 1] ?? DAYTIME.from) <= LONGEST_REGULAR_GAP)
+  return times.every((time, i) => time - (times[i - 1] ?? FULL_SERVICE_FROM) <= LONGEST_REGULAR_GAP)
 }
 
 export function callsAfter({ trip, position }: Departure): Call[] {

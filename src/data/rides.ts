@@ -14,8 +14,13 @@ function findRow(fromStationId: string, toStationId: string): number | undefined
 }
 
 function readLeg(row: number): RideLeg {
+  const sign = present(signs[LEG_ROW.read(legs, row, 'sign')], 'a sign')
+  const [routes, direction, heading, destinations] = sign
   return {
-    ...present(signs[LEG_ROW.read(legs, row, 'sign')], 'a sign'),
+    routes,
+    direction,
+    heading,
+    destinations,
     fromStationId: present(stations[LEG_ROW.read(legs, row, 'from')], 'a station').id,
     toStationId: present(stations[LEG_ROW.read(legs, row, 'to')], 'a station').id,
     stops: LEG_ROW.read(legs, row, 'stops'),

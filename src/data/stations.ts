@@ -1,12 +1,15 @@
 import type { Station } from '@/domain/atlas'
 import { present } from '@/utils/lists'
+import { unpackPath } from '@/utils/polyline'
 import packed from './generated/stations.json'
 import type { StationTable } from './subwayTables'
 
-const { stretches, rows } = packed as StationTable
+const { stretches, points, rows } = packed as StationTable
+const positions = unpackPath(points)
 
 export const stations: readonly Station[] = rows.map(
-  ([id, name, lat, lng, stretch, stepFree, complexId]) => {
+  ([id, name, stretch, stepFree, complexId], place) => {
+    const { lat, lng } = present(positions[place], 'a position')
     const [borough, routes, N, S] = present(stretches[stretch], 'a stretch of line')
     return { id, name, lat, lng, borough, routes, directions: { N, S }, stepFree, complexId }
   },

@@ -1,5 +1,5 @@
 // The format of the subway tables, shared by the script that writes them and the code that reads.
-import type { Borough, Direction, RideLeg, Station } from '@/domain/atlas'
+import type { Borough, Direction, Station } from '@/domain/atlas'
 import { rowFormat } from '@/utils/packedRows'
 
 /** What neighbors along a line have in common, stored once. */
@@ -7,11 +7,11 @@ export type Stretch = [borough: Borough, routes: readonly string[], north: strin
 
 export interface StationTable {
   stretches: Stretch[]
+  /** Where each row's station is, as an encoded polyline. */
+  points: string
   rows: [
     id: string,
     name: string,
-    lat: number,
-    lng: number,
     stretch: number,
     stepFree: Station['stepFree'],
     complexId: string,
@@ -19,7 +19,12 @@ export interface StationTable {
 }
 
 /** What a rider looks for on the platform. */
-export type Sign = Pick<RideLeg, 'routes' | 'direction' | 'destinations'>
+export type Sign = [
+  routes: readonly string[],
+  direction: Direction,
+  heading: string,
+  destinations: readonly string[],
+]
 
 export interface RideTable {
   /** The spots' stations. `rides` has a block for each, with a row for every station. */

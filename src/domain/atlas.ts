@@ -65,6 +65,8 @@ export interface RideLeg {
   /** Any of these lines will do. */
   routes: readonly string[]
   direction: Direction
+  /** That direction's name for these lines alone, such as "Uptown" or "Coney Island". */
+  heading: string
   fromStationId: string
   toStationId: string
   stops: number
