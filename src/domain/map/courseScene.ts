@@ -1,0 +1,50 @@
+import type { CoursePath, Spot } from '../atlas'
+import { pointAt } from '../course'
+import { RACE_METERS } from '../pace'
+import { finishPin } from './finishScene'
+import type { Pin, PlaceName, Scene } from './scene'
+
+/** Lays the course on its side, with the start on the left. */
+const SIDEWAYS_DEG = -64
+
+const BOROUGHS: readonly PlaceName[] = [
+  { text: 'Brooklyn', at: { lat: 40.645, lng: -73.955 } },
+  { text: 'Queens', at: { lat: 40.74, lng: -73.905 } },
+  { text: 'Manhattan', at: { lat: 40.732, lng: -73.996 } },
+  { text: 'Bronx', at: { lat: 40.817, lng: -73.892 } },
+]
+
+export function courseScene(course: CoursePath, spots: readonly Spot[]): Scene {
+  return {
+    baseMapId: 'whole-course',
+    description: `Map of the course and its ${spots.length} spots, from Staten Island through Brooklyn, Queens, Manhattan and the Bronx to Central Park.`,
+    framing: {
+      upDeg: SIDEWAYS_DEG,
+      focus: course.points,
+      margin: { x: 20, y: 20 },
+      heights: [156, 260],
+    },
+    areas: [],
+    lines: [{ kind: 'distantCourse', path: course.points }],
+    arrows: [],
+    pins: [
+      finishPin(course, 0),
+      {
+        kind: 'start',
+        at: pointAt(course, 0),
+        callout: { text: 'Start', tone: 'plain', sideDeg: 0 },
+      },
+      ...spots
+        .filter(({ courseMeters }) => courseMeters < RACE_METERS)
+        .map((at): Pin => ({ kind: 'spot', at })),
+    ],
+    places: BOROUGHS,
+  }
+}
+
+/** A runner's pin in words, by the spots, which need no unit of distance. */
+export function describePosition(name: string, meters: number, spots: readonly Spot[]): string {
+  if (meters <= 0) return `${name} is at the start.`
+  const next = spots.find(({ courseMeters }) => courseMeters > meters)
+  return next ? `${name}’s next spot should be ${next.name}.` : `${name} should have finished.`
+}
