@@ -1,9 +1,7 @@
-import type { LatLng } from '@/domain/geo'
 import type { BaseMap, Path, StreetKind } from '@/domain/map/scene'
 import { present } from '@/utils/lists'
 import { unpackPath } from '@/utils/polyline'
 import packedMaps from './generated/baseMaps.json'
-import packedExits from './generated/westExits.json'
 
 /** Each layer is one string of encoded polylines with spaces between, so it loads at no cost. */
 export interface PackedBaseMap {
@@ -33,6 +31,3 @@ export function baseMapFor(id: string): BaseMap {
   decoded.set(id, baseMap)
   return baseMap
 }
-
-/** By spot, the station stairs on the west side of Fourth Avenue. */
-export const westExits: Readonly<Record<string, LatLng>> = packedExits

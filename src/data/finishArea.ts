@@ -34,6 +34,7 @@ const WEST_DRIVE_TO_77TH = [
 ]
 
 export const finishArea: FinishArea = {
+  year: 2026,
   description:
     'Map of the finish. The line is on West Drive, level with West 67th Street, just past the ticketed grandstands. ' +
     'Free viewing comes before them; enter at Central Park West and West 63rd Street. ' +

@@ -31,6 +31,10 @@ export function bronxScene(before: CoursePath, after: CoursePath, spot: Spot): S
     arrows: arrowsAlong(after, SHOWN_METERS, ARROW_METERS),
     pins: [{ kind: 'numbered', at: spot, text: String(spot.order) }],
     places: [],
+    legend: [
+      { line: 'distantCourse', text: `From ${after.year}` },
+      { line: 'oldCourse', text: `Up to ${before.year}` },
+    ],
     streetNames: [
       'Alexander Ave',
       'E 138th St',

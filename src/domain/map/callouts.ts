@@ -1,4 +1,4 @@
-import { CALLOUT, textWidth } from './metrics'
+import { BADGE, CALLOUTS, textWidth } from './metrics'
 import type { Callout } from './scene'
 import { fitsIn, isClear, nearestOn, stepped, type Capsule, type Size } from './shapes'
 
@@ -9,9 +9,9 @@ export interface PlacedCallout extends Callout {
 const TURNS_DEG = [0, 45, -45, 90, -90, 135, -135, 180]
 const TAIL_LENGTHS = [7, 14, 24]
 
-function calloutWidth({ text, routes = [] }: Callout): number {
-  const badges = routes.length * (CALLOUT.badge + CALLOUT.badgeGap)
-  return badges + textWidth(text, CALLOUT.fontSize) + 2 * CALLOUT.padding
+function calloutWidth({ text, tone, routes = [] }: Callout): number {
+  const { fontSize, padding } = CALLOUTS[tone]
+  return routes.length * BADGE.step + textWidth(text, fontSize) + 2 * padding
 }
 
 /** How much of a pill may lie left of its tail. Beside a pin, it must grow away from it. */
@@ -22,7 +22,7 @@ function leftShares(sideways: number): number[] {
 
 /** Every place for the pill around its pin, the most wanted first. */
 function pillsAround(callout: Callout, pin: Capsule): Capsule[] {
-  const { radius } = CALLOUT
+  const { radius } = CALLOUTS[callout.tone]
   const length = calloutWidth(callout) - 2 * radius
   return TURNS_DEG.flatMap((turn) =>
     TAIL_LENGTHS.flatMap((tail) => {

@@ -2,12 +2,14 @@ import type { CoursePath } from '../atlas'
 import { pointAt, sliceCourse } from '../course'
 import { movedBy, type LatLng } from '../geo'
 import { RACE_METERS } from '../pace'
-import type { Area, Path, Pin, PlaceName, Scene } from './scene'
+import type { Area, LegendEntry, Path, Pin, PlaceName, Scene } from './scene'
 
 /** Uptown, clockwise from true north. Mott Haven's streets follow the same grid. */
 export const MANHATTAN_GRID_DEG = 29
 
 export interface FinishArea {
+  /** The race whose layout this is. */
+  year: number
   description: string
   /** Stretches of the course, as meters before the line. */
   freeViewing: readonly [number, number]
@@ -24,6 +26,11 @@ export interface FinishArea {
 /** Drawn wide enough to see on either side of the line, not to scale. */
 const VIEWING_HALF_WIDTH_METERS = 36
 const APPROACH_METERS = 4000
+
+export const VIEWING_LEGEND: readonly LegendEntry[] = [
+  { area: 'freeViewing', text: 'Free viewing' },
+  { area: 'grandstands', text: 'Grandstands' },
+]
 
 export function viewingAreas(area: FinishArea, course: CoursePath): Area[] {
   return (['freeViewing', 'grandstands'] as const).map((kind) => {
@@ -85,5 +92,12 @@ export function finishScene(area: FinishArea, course: CoursePath): Scene {
     ],
     places: area.places,
     streetNames: area.streetNames,
+    legend: [
+      { line: 'distantCourse', text: 'Course' },
+      { line: 'walkOff', text: 'Walk-off' },
+      ...VIEWING_LEGEND,
+      { area: 'runnersOnly', text: 'Runners only' },
+      { area: 'reunion', text: 'Reunion area' },
+    ],
   }
 }

@@ -28,6 +28,8 @@ export interface Marks {
 }
 
 const MOST_STEPS_ASIDE = 20
+const FAN_STEPS = [0, 0.7, 1.4, 2.1, 2.9, 4.2]
+const FAN_ANGLES_DEG = [180, 0, 135, 225, 45, 315, 90, 270]
 const COMPASS_INSET = COMPASS_RADIUS + 8
 
 function lineShapes(lines: readonly Line[], projection: Projection): Capsule[] {
@@ -86,15 +88,20 @@ export function placeMarks(scene: Scene, projection: Projection): Marks {
   return { pins, arrows, compass, taken: [...taken, disc(compass, COMPASS_RADIUS)] }
 }
 
-/** Runners who are level with each other fan out above and below the course. */
-export function fanOut(centers: readonly Point[], radius: number): Point[] {
+/** Runners who are level with each other fan out, across the course before along it. */
+export function fanOut<T extends { center: Point }>(
+  pins: readonly T[],
+  radius: number,
+  size: Size,
+): T[] {
   const taken: Capsule[] = []
-  for (const center of centers) {
-    let shape = disc(center, radius)
-    for (let step = 1; !isClear(shape, taken); step++) {
-      shape = disc(stepped(center, step, step * 180), radius)
-    }
-    taken.push(shape)
-  }
-  return taken.map(({ from }) => from)
+  return pins.map((pin) => {
+    const center =
+      FAN_STEPS.flatMap((steps) =>
+        FAN_ANGLES_DEG.map((angle) => stepped(pin.center, steps * radius, angle)),
+      ).find((place) => fitsIn(disc(place, radius), size) && isClear(disc(place, radius), taken)) ??
+      pin.center
+    taken.push(disc(center, radius))
+    return { ...pin, center }
+  })
 }

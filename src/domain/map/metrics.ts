@@ -20,7 +20,11 @@ export const PIN_RADII: Record<PinKind, number> = {
 }
 
 export const LABEL_FONT_SIZE = 11
-export const CALLOUT = { fontSize: 12, radius: 13, padding: 9, badge: 17, badgeGap: 2 } as const
+export const CALLOUTS = {
+  strong: { fontSize: 12, radius: 13, padding: 9 },
+  plain: { fontSize: 11, radius: 12, padding: 8 },
+} as const
+export const BADGE = { size: 16, step: 18 } as const
 export const COMPASS_RADIUS = 15
 
 const STREET_WIDTHS: Record<StreetKind, { meters: number; least: number }> = {

@@ -1,7 +1,8 @@
 import { present } from '@/utils/lists'
+import { clamp } from '@/utils/numbers'
 import { movedBy, offsetMeters, type LatLng } from '../geo'
 import type { Framing } from './scene'
-import { angleBetween, boundsOf, clamp, distance, partWay, type Point, type Size } from './shapes'
+import { angleBetween, boundsOf, distance, partWay, type Point, type Size } from './shapes'
 
 /** The card widths that the base maps are cut for. */
 export const NARROWEST = 280
@@ -27,7 +28,7 @@ function placeAt(origin: LatLng, meters: Point, upDeg: number): LatLng {
 }
 
 export function heightAt({ heights: [least, most] }: Framing, width: number): number {
-  const share = clamp((width - NARROWEST) / (WIDEST - NARROWEST), 0, 1)
+  const share = clamp((width - NARROWEST) / (WIDEST - NARROWEST), { min: 0, max: 1 })
   return Math.round(least + (most - least) * share)
 }
 

@@ -59,6 +59,8 @@ export interface PlaceName {
   at: LatLng
 }
 
+export type LegendEntry = { text: string } & ({ line: LineKind } | { area: AreaKind })
+
 export interface Scene {
   baseMapId: string
   /** The text equivalent. */
@@ -72,10 +74,10 @@ export interface Scene {
   places: readonly PlaceName[]
   /** The only streets to name, most important first. Without it, all that fit are named. */
   streetNames?: readonly string[]
+  legend?: readonly LegendEntry[]
 }
 
-export const STREET_KINDS = ['path', 'street', 'avenue'] as const
-export type StreetKind = (typeof STREET_KINDS)[number]
+export type StreetKind = 'path' | 'street' | 'avenue'
 
 export interface Street {
   name: string | null

@@ -1,4 +1,5 @@
 // Flat geometry in screen points, with y growing downward.
+import { clamp } from '@/utils/numbers'
 
 export interface Point {
   x: number
@@ -15,10 +16,6 @@ export interface Capsule {
   from: Point
   to: Point
   radius: number
-}
-
-export function clamp(value: number, least: number, most: number): number {
-  return Math.min(Math.max(value, least), most)
 }
 
 export function distance(a: Point, b: Point): number {
@@ -60,7 +57,7 @@ export function nearestOn({ from, to }: Capsule, point: Point): Point {
   const dx = to.x - from.x
   const dy = to.y - from.y
   const share = ((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy || 1)
-  return partWay(from, to, clamp(share, 0, 1))
+  return partWay(from, to, clamp(share, { min: 0, max: 1 }))
 }
 
 export function distanceTo(segment: Capsule, point: Point): number {

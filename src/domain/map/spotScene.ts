@@ -6,7 +6,13 @@ import { RACE_METERS } from '../pace'
 import type { BibColor } from '../records'
 import { arrowsAlong } from './arrows'
 import { curbsAt, type Curb } from './curbs'
-import { finishPin, MANHATTAN_GRID_DEG, viewingAreas, type FinishArea } from './finishScene'
+import {
+  finishPin,
+  MANHATTAN_GRID_DEG,
+  VIEWING_LEGEND,
+  viewingAreas,
+  type FinishArea,
+} from './finishScene'
 import { turnedMeters } from './projection'
 import type { Framing, Line, Pin, Scene } from './scene'
 import { angleBetween, stepped } from './shapes'
@@ -98,6 +104,7 @@ function withFinish(scene: Scene, { course, finishArea }: SpotFacts): Scene {
     },
     areas: viewingAreas(finishArea, course),
     pins: [...scene.pins, finishPin(course, -90)],
+    legend: VIEWING_LEGEND,
   }
 }
 

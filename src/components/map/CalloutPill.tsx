@@ -1,0 +1,67 @@
+import { Fragment, type ReactNode } from 'react'
+import { Line, Rect } from 'react-native-svg'
+import { lineSwatch } from '@/constants/swatches'
+import type { PlacedCallout } from '@/domain/map/callouts'
+import { BADGE, CALLOUTS, LABEL_FONT_SIZE } from '@/domain/map/metrics'
+import { nearestOn, type Point } from '@/domain/map/shapes'
+import { MapText } from './MapText'
+import { useMapColors } from './useMapColors'
+
+export function CalloutPill({ callout, pin }: { callout: PlacedCallout; pin: Point }): ReactNode {
+  const { ink, paper, paperEdge } = useMapColors()
+  const { shape, text, tone, routes = [] } = callout
+  const { fontSize, padding } = CALLOUTS[tone]
+  const { from, to, radius } = shape
+  const { y } = from
+  const isStrong = tone === 'strong'
+  const tail = nearestOn(shape, pin)
+  const badgesStart = from.x - radius + padding
+  const textMiddle = (from.x + to.x + routes.length * BADGE.step) / 2
+  return (
+    <>
+      <Line
+        x1={pin.x}
+        y1={pin.y}
+        x2={tail.x}
+        y2={tail.y}
+        stroke={ink}
+        strokeWidth={isStrong ? 2.5 : 1.25}
+      />
+      <Rect
+        x={from.x - radius}
+        y={y - radius}
+        width={to.x - from.x + 2 * radius}
+        height={2 * radius}
+        rx={radius}
+        fill={isStrong ? ink : paper}
+        stroke={isStrong ? ink : paperEdge}
+      />
+      {routes.map((route, index) => {
+        const swatch = lineSwatch(route)
+        const x = badgesStart + index * BADGE.step - 2
+        return (
+          <Fragment key={route}>
+            <Rect
+              x={x}
+              y={y - BADGE.size / 2}
+              width={BADGE.size}
+              height={BADGE.size}
+              rx={5}
+              fill={swatch.fill}
+            />
+            <MapText
+              center={{ x: x + BADGE.size / 2, y }}
+              size={LABEL_FONT_SIZE}
+              fill={swatch.text}
+            >
+              {route}
+            </MapText>
+          </Fragment>
+        )
+      })}
+      <MapText center={{ x: textMiddle, y }} size={fontSize} fill={isStrong ? paper : ink}>
+        {text}
+      </MapText>
+    </>
+  )
+}

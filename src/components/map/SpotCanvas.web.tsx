@@ -1,0 +1,2 @@
+// react-native-maps has no web version.
+export { Drawing as SpotCanvas } from './Drawing'
