@@ -2,14 +2,14 @@
 // and changes as often as it pays. One backward scan of every hop finds it for all starts at once.
 import { present } from '@/utils/lists'
 import { firstPassing } from './collections'
-import type { Journey } from './replay'
+import type { ArrivalTime } from './replay'
 import { walkSeconds } from './timetable'
 import type { Timetable, Trip } from './timetable'
 
 export function fastestJourneysTo(
   timetable: Timetable,
   toStationId: string,
-): (fromStationId: string) => Journey {
+): (fromStationId: string) => ArrivalTime {
   /** By station, latest first: each departure that gets there sooner than all later ones. */
   const worthBoarding = new Map<string, { departure: number; arrival: number }[]>(
     [...timetable.stops.keys()].map((id) => [id, []]),

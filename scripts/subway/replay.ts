@@ -14,7 +14,7 @@ export interface Route<Leg extends RideLeg = RideLeg> {
 }
 
 /** From the time of setting off to the time of arriving, in the timetable's seconds. */
-export type Journey = (start: number) => number
+export type ArrivalTime = (start: number) => number
 
 interface Train {
   departure: number
@@ -31,7 +31,7 @@ function findTrains({ departures }: Timetable, leg: RideLeg): Train[] {
 }
 
 /** Prepares routes to be followed many times. A journey that runs out of trains ends at Infinity. */
-export function createJourneys(timetable: Timetable): (route: Route) => Journey {
+export function createJourneys(timetable: Timetable): (route: Route) => ArrivalTime {
   const trainsByLeg = new Map<string, Train[]>()
 
   function trainsOf(leg: RideLeg): Train[] {
@@ -63,7 +63,7 @@ export function createJourneys(timetable: Timetable): (route: Route) => Journey 
 }
 
 /** Makes a journey on race day, when the timetable starts at 1:00 because the clocks go back. */
-export function arrivalOnRaceDay(journey: Journey, start: Instant): Instant {
+export function arrivalOnRaceDay(journey: ArrivalTime, start: Instant): Instant {
   const noon = onRaceDay(newYorkWallClock(start).getUTCFullYear(), { hour: 12, minute: 0 })
   const zero = noon - 12 * HOUR
   return zero + journey((start - zero) / SECOND) * SECOND
