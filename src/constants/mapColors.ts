@@ -16,11 +16,11 @@ const light = {
   paper: palettes.light.card,
   paperEdge: '#B9B5A5',
   areas: {
-    runnersOnly: palettes.light.danger,
-    reunion: '#1F62C4',
-    freeViewing: '#C98400',
-    grandstands: '#7444B8',
-  } satisfies Record<AreaKind, string>,
+    runnersOnly: { stroke: palettes.light.danger, fill: '#FBD9E19E' },
+    reunion: { stroke: '#1F62C4', fill: '#BBD6FAD9' },
+    freeViewing: { stroke: '#A86E00', fill: '#FFDF8AE6' },
+    grandstands: { stroke: '#7444B8', fill: '#CDB6F2E6' },
+  } satisfies Record<AreaKind, { stroke: string; fill: string }>,
 }
 
 export type MapColors = typeof light
@@ -39,10 +39,10 @@ const dark: MapColors = {
   paper: palettes.dark.page,
   paperEdge: '#5A7068',
   areas: {
-    runnersOnly: palettes.dark.danger,
-    reunion: '#86B6F7',
-    freeViewing: palettes.dark.warning,
-    grandstands: '#BFA0F2',
+    runnersOnly: { stroke: palettes.dark.danger, fill: '#4D222B8C' },
+    reunion: { stroke: '#86B6F7', fill: '#1F3F6BD9' },
+    freeViewing: { stroke: palettes.dark.warning, fill: '#7A5A14E6' },
+    grandstands: { stroke: '#BFA0F2', fill: '#5B3F91E6' },
   },
 }
 

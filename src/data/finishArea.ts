@@ -13,6 +13,7 @@ function at(east: number, uptown: number): LatLng {
 
 const CENTRAL_PARK_WEST = -147
 const COLUMBUS_AVENUE = -420
+const MID_BLOCK = (CENTRAL_PARK_WEST + COLUMBUS_AVENUE) / 2
 const BROADWAY_AT_63RD = -332
 /** The source gives the closed zone no edge inside the park, so it is drawn just past the drive. */
 const PAST_WEST_DRIVE = 90
@@ -70,16 +71,23 @@ export const finishArea: FinishArea = {
     { text: 'Runners only', at: at(-165, 1010) },
     { text: 'Central Park', at: at(220, -200) },
   ],
+  walkStreetNames: [
+    { text: 'W 63rd St', at: at(-230, STREET[63]) },
+    { text: 'Broadway', at: at(-290, -440) },
+    { text: 'Central Park West', at: at(CENTRAL_PARK_WEST, -120) },
+    { text: 'W 66th St', at: at(MID_BLOCK, STREET[66]) },
+    { text: 'Columbus Ave', at: at(COLUMBUS_AVENUE, -400) },
+    { text: 'Central Park South', at: at(100, -640) },
+  ],
   streetNames: [
-    'W 63rd St',
-    'W 66th St',
-    'W 77th St',
-    'W 81st St',
-    'Central Park West',
-    'Columbus Ave',
-    'W 74th St',
-    'W 72nd St',
-    'Broadway',
-    'Fifth Ave',
+    { text: 'W 63rd St', at: at(-255, STREET[63]) },
+    { text: 'W 66th St', at: at(MID_BLOCK, STREET[66]) },
+    { text: 'W 77th St', at: at(MID_BLOCK, STREET[77]) },
+    { text: 'W 81st St', at: at(MID_BLOCK, STREET[81]) },
+    { text: 'W 74th St', at: at(MID_BLOCK, STREET[74]) },
+    { text: 'Central Park West', at: at(CENTRAL_PARK_WEST, 240) },
+    { text: 'Columbus Ave', at: at(COLUMBUS_AVENUE, 240) },
+    { text: 'Broadway', at: at(-520, 40) },
+    { text: 'Fifth Ave', at: at(700, 240) },
   ],
 }

@@ -8,12 +8,16 @@ import { MapText } from './MapText'
 import { useMapColors } from './useMapColors'
 
 export function CalloutPill({ callout, pin }: { callout: PlacedCallout; pin: Point }): ReactNode {
-  const { ink, paper, paperEdge } = useMapColors()
+  const { ink, paper, paperEdge, course, onCourse } = useMapColors()
   const { shape, text, tone, routes = [] } = callout
   const { fontSize, padding } = CALLOUTS[tone]
   const { from, to, radius } = shape
   const { y } = from
-  const isStrong = tone === 'strong'
+  const paint = {
+    strong: { fill: ink, edge: ink, words: paper, tail: ink, tailWidth: 2.5 },
+    plain: { fill: paper, edge: paperEdge, words: ink, tail: ink, tailWidth: 1.25 },
+    course: { fill: course, edge: course, words: onCourse, tail: course, tailWidth: 3 },
+  }[tone]
   const tail = nearestOn(shape, pin)
   const badgesStart = from.x - radius + padding
   const textMiddle = (from.x + to.x + routes.length * BADGE.step) / 2
@@ -24,8 +28,8 @@ export function CalloutPill({ callout, pin }: { callout: PlacedCallout; pin: Poi
         y1={pin.y}
         x2={tail.x}
         y2={tail.y}
-        stroke={ink}
-        strokeWidth={isStrong ? 2.5 : 1.25}
+        stroke={paint.tail}
+        strokeWidth={paint.tailWidth}
       />
       <Rect
         x={from.x - radius}
@@ -33,8 +37,8 @@ export function CalloutPill({ callout, pin }: { callout: PlacedCallout; pin: Poi
         width={to.x - from.x + 2 * radius}
         height={2 * radius}
         rx={radius}
-        fill={isStrong ? ink : paper}
-        stroke={isStrong ? ink : paperEdge}
+        fill={paint.fill}
+        stroke={paint.edge}
       />
       {routes.map((route, index) => {
         const swatch = lineSwatch(route)
@@ -59,7 +63,7 @@ export function CalloutPill({ callout, pin }: { callout: PlacedCallout; pin: Poi
           </Fragment>
         )
       })}
-      <MapText center={{ x: textMiddle, y }} size={fontSize} fill={isStrong ? paper : ink}>
+      <MapText center={{ x: textMiddle, y }} size={fontSize} fill={paint.words}>
         {text}
       </MapText>
     </>

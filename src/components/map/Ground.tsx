@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react'
 import { G, Path, Rect } from 'react-native-svg'
-import { streetWidth } from '@/domain/map/metrics'
+import { SIDEWALK_METERS, streetWidth } from '@/domain/map/metrics'
 import type { Projection } from '@/domain/map/projection'
 import type { BaseMap, StreetKind } from '@/domain/map/scene'
 import { ROUNDED } from './inks'
 import { traceLines, traceRings } from './svgPaths'
 import { useMapColors } from './useMapColors'
-
-const SIDEWALK_METERS = 3
 
 interface GroundProps {
   baseMap: BaseMap

@@ -14,6 +14,8 @@ function PinHead({ pin: { kind, center, text } }: { pin: PlacedPin }): ReactNode
   const circle = { cx: center.x, cy: center.y, r: PIN_RADII[kind] - 1, strokeWidth: 2 }
   const solid = <Circle {...circle} fill={ink} stroke={paper} />
   switch (kind) {
+    case 'approach':
+      return null
     case 'stand':
     case 'gate':
       return solid

@@ -63,59 +63,53 @@ export const PhoneMap = memo(function PhoneMap({ scene, projection }: DrawingPro
   )
 
   return (
-    <View style={styles.untouchable}>
-      <MapView
-        // Google's map reads its theme only when it is created.
-        key={scheme}
-        style={StyleSheet.absoluteFill}
-        userInterfaceStyle={scheme}
-        camera={{
-          center: coordinateOf(projection.center),
-          heading: (projection.upDeg + 360) % 360,
-          pitch: 0,
-          ...cameraHeight(projection),
-        }}
-        {...STILL}
-      >
-        {scene.areas.map(({ kind, outline }) => {
-          const { fill, stroke, strokeWidth } = areaInk(kind, colors)
-          return (
-            <Polygon
-              key={kind}
-              coordinates={outline.map(coordinateOf)}
-              fillColor={fill}
-              strokeColor={stroke}
-              strokeWidth={strokeWidth}
-            />
-          )
-        })}
-        {scene.lines.map(({ kind, path }, index) => {
-          const { stroke, strokeWidth, strokeDasharray } = lineInk(kind, colors)
-          return (
-            <Polyline
-              key={index}
-              coordinates={path.map(coordinateOf)}
-              strokeColor={stroke}
-              strokeWidth={strokeWidth}
-              lineDashPattern={strokeDasharray}
-              lineCap="round"
-              lineJoin="round"
-              zIndex={index + 1}
-            />
-          )
-        })}
-        {marks.arrows.map((arrow) =>
-          marker(arrow.center, ARROW_REACH, <Arrows arrows={[arrow]} />),
-        )}
-        {marks.pins.map((pin) => marker(pin.center, pinReach(pin), <MapPin pin={pin} />))}
-        {marker(
-          marks.compass,
-          COMPASS_REACH,
-          <Compass center={marks.compass} upDeg={projection.upDeg} />,
-        )}
-      </MapView>
-    </View>
+    <MapView
+      // Google's map reads its theme only when it is created.
+      key={scheme}
+      style={StyleSheet.absoluteFill}
+      userInterfaceStyle={scheme}
+      camera={{
+        center: coordinateOf(projection.center),
+        heading: (projection.upDeg + 360) % 360,
+        pitch: 0,
+        ...cameraHeight(projection),
+      }}
+      {...STILL}
+    >
+      {scene.areas.map(({ kind, outline }) => {
+        const { fill, stroke, strokeWidth } = areaInk(kind, colors)
+        return (
+          <Polygon
+            key={kind}
+            coordinates={outline.map(coordinateOf)}
+            fillColor={fill}
+            strokeColor={stroke}
+            strokeWidth={strokeWidth}
+          />
+        )
+      })}
+      {scene.lines.map(({ kind, path }, index) => {
+        const { stroke, strokeWidth, strokeDasharray } = lineInk(kind, colors)
+        return (
+          <Polyline
+            key={index}
+            coordinates={path.map(coordinateOf)}
+            strokeColor={stroke}
+            strokeWidth={strokeWidth}
+            lineDashPattern={strokeDasharray}
+            lineCap="round"
+            lineJoin="round"
+            zIndex={index + 1}
+          />
+        )
+      })}
+      {marks.arrows.map((arrow) => marker(arrow.center, ARROW_REACH, <Arrows arrows={[arrow]} />))}
+      {marks.pins.map((pin) => marker(pin.center, pinReach(pin), <MapPin pin={pin} />))}
+      {marker(
+        marks.compass,
+        COMPASS_REACH,
+        <Compass center={marks.compass} upDeg={projection.upDeg} />,
+      )}
+    </MapView>
   )
 })
-
-const styles = StyleSheet.create({ untouchable: { flex: 1, pointerEvents: 'none' } })

@@ -17,14 +17,6 @@ const LINES: Record<LineKind, { color: 'course' | 'label' | 'ink'; dashes?: numb
   walkOff: { color: 'ink', dashes: [0.1, 6] },
 }
 
-/** As hex alpha. Large areas are a wash, so that their streets can still be read. */
-const AREA_OPACITIES: Record<AreaKind, string> = {
-  runnersOnly: '1F',
-  reunion: '40',
-  freeViewing: '73',
-  grandstands: '8C',
-}
-
 export const ROUNDED = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const
 
 export function lineInk(kind: LineKind, colors: MapColors): Stroke {
@@ -33,6 +25,5 @@ export function lineInk(kind: LineKind, colors: MapColors): Stroke {
 }
 
 export function areaInk(kind: AreaKind, colors: MapColors): Stroke & { fill: string } {
-  const stroke = colors.areas[kind]
-  return { stroke, strokeWidth: 1.25, fill: stroke + AREA_OPACITIES[kind] }
+  return { ...colors.areas[kind], strokeWidth: 1.25 }
 }

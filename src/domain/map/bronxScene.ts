@@ -1,5 +1,5 @@
 import type { CoursePath, Spot } from '../atlas'
-import { sliceCourse } from '../course'
+import { pointAt, sliceCourse } from '../course'
 import { arrowsAlong } from './arrows'
 import { MANHATTAN_GRID_DEG } from './finishScene'
 import type { Scene } from './scene'
@@ -36,13 +36,13 @@ export function bronxScene(before: CoursePath, after: CoursePath, spot: Spot): S
       { line: 'oldCourse', text: `Up to ${before.year}` },
     ],
     streetNames: [
-      'Alexander Ave',
-      'E 138th St',
-      'E 141st St',
-      'Morris Ave',
-      'Third Ave',
-      'Rider Ave',
-      'E 140th St',
+      { text: 'E 138th St', at: pointAt(before, 32_600) },
+      { text: 'E 141st St', at: pointAt(after, 32_780) },
+      { text: 'E 140th St', at: pointAt(before, 32_950) },
+      { text: 'Alexander Ave', at: pointAt(after, 32_630) },
+      { text: 'Morris Ave', at: pointAt(before, 32_850) },
+      { text: 'Third Ave', at: pointAt(after, 32_930) },
+      { text: 'Rider Ave', at: pointAt(before, 33_060) },
     ],
   }
 }

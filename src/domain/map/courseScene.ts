@@ -8,10 +8,10 @@ import type { Pin, PlaceName, Scene } from './scene'
 const SIDEWAYS_DEG = -64
 
 const BOROUGHS: readonly PlaceName[] = [
-  { text: 'Brooklyn', at: { lat: 40.645, lng: -73.955 } },
+  { text: 'Brooklyn', at: { lat: 40.632, lng: -73.965 } },
   { text: 'Queens', at: { lat: 40.74, lng: -73.905 } },
   { text: 'Manhattan', at: { lat: 40.732, lng: -73.996 } },
-  { text: 'Bronx', at: { lat: 40.817, lng: -73.892 } },
+  { text: 'Bronx', at: { lat: 40.814, lng: -73.902 } },
 ]
 
 export function courseScene(course: CoursePath, spots: readonly Spot[]): Scene {
@@ -20,8 +20,8 @@ export function courseScene(course: CoursePath, spots: readonly Spot[]): Scene {
     description: `Map of the course and its ${spots.length} spots, from Staten Island through Brooklyn, Queens, Manhattan and the Bronx to Central Park.`,
     framing: {
       upDeg: SIDEWAYS_DEG,
-      focus: course.points,
-      margin: { x: 20, y: 20 },
+      focus: [...course.points, ...BOROUGHS.map(({ at }) => at)],
+      margin: { x: 24, y: 20 },
       heights: [156, 260],
     },
     areas: [],

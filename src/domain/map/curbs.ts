@@ -52,5 +52,5 @@ export function curbsAt(
   const side = standingSide(spot, bibColor)
   return side.kind === 'known'
     ? [curb(side, 'Stand here')]
-    : [curb(side.others, 'Blue, pink'), curb(side.orange, 'Orange')]
+    : [curb(side.others, 'Blue or pink'), curb(side.orange, 'Orange bib')]
 }

@@ -20,11 +20,13 @@ export interface FinishArea {
   runnersOnly: Path
   reunion: Path
   places: readonly PlaceName[]
-  streetNames: readonly string[]
+  /** For the finish spot's map, which shows only the walk from the station. */
+  walkStreetNames: readonly PlaceName[]
+  streetNames: readonly PlaceName[]
 }
 
 /** Drawn wide enough to see on either side of the line, not to scale. */
-const VIEWING_HALF_WIDTH_METERS = 36
+const VIEWING_HALF_WIDTH_METERS = 44
 const APPROACH_METERS = 4000
 
 export const VIEWING_LEGEND: readonly LegendEntry[] = [
@@ -81,7 +83,7 @@ export function finishScene(area: FinishArea, course: CoursePath): Scene {
       {
         kind: 'gate',
         at: area.freeEntrance,
-        callout: { text: 'Free entry', tone: 'strong', sideDeg: 225 },
+        callout: { text: 'Free entry', tone: 'strong', sideDeg: 200 },
       },
       ...area.runnerExits.map((at, index): Pin => ({
         kind: 'gate',

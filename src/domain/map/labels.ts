@@ -1,66 +1,20 @@
 // Names places and streets, most important first. A name with no free room is left out.
-import { LABEL_FONT_SIZE, LINE_WIDTHS, streetWidth, textWidth } from './metrics'
-import { project, projectPath, type Projection } from './projection'
-import type { PlaceName, Scene, Street } from './scene'
-import { angleBetween, distance, distanceTo, fitsIn, isClear, mayShowIn } from './shapes'
-import { partWay, segmentsOf, stepped, type Capsule, type Point } from './shapes'
+import { CLEARANCE, placeChoices, streetChoices, type Label, type WantedName } from './labelChoices'
+import { streetWidth } from './metrics'
+import { projectPath, type Projection } from './projection'
+import type { Scene, Street } from './scene'
+import {
+  distanceTo,
+  fitsIn,
+  isClear,
+  mayShowIn,
+  segmentsOf,
+  type Capsule,
+  type Point,
+} from './shapes'
 
-export interface Label {
-  text: string
-  center: Point
-  /** Clockwise from level. */
-  tiltDeg: number
-  shape: Capsule
-}
-
-const HALF_HEIGHT = LABEL_FONT_SIZE / 2 + 1.5
-const SLIDE_STEP = 8
-const PLACE_NUDGES = [0, 6, -6, 12, -12, 20, -20]
-/** A name moves beside its street only when no place on it is free. */
-const BESIDE_COST = 1000
-
-function labelAt(text: string, width: number, center: Point, tiltDeg: number): Label {
-  const end = (side: number): Point => stepped(center, width / 2 - 3, tiltDeg + side)
-  return { text, center, tiltDeg, shape: { from: end(-90), to: end(90), radius: HALF_HEIGHT } }
-}
-
-function placeChoices({ text, at }: PlaceName, projection: Projection): Label[] {
-  const wanted = project(projection, at)
-  const width = textWidth(text, LABEL_FONT_SIZE)
-  return PLACE_NUDGES.flatMap((x) =>
-    PLACE_NUDGES.map((y) => ({ x: wanted.x + x, y: wanted.y + y })),
-  )
-    .sort((a, b) => distance(a, wanted) - distance(b, wanted))
-    .map((center) => labelAt(text, width, center, 0))
-}
-
-/** Text reads from left to right, and upward on anything near upright. */
-function readableTilt({ from, to }: Capsule): number {
-  return ((angleBetween(from, to) + 380) % 180) - 110
-}
-
-/** Avenues line up along the bottom and cross streets down the middle, as on a printed map. */
-function untidiness({ center, tiltDeg, shape }: Label, { width, height }: Projection): number {
-  return Math.abs(tiltDeg) > 45 ? height - shape.from.y : Math.abs(center.x - width / 2)
-}
-
-function streetChoices(name: string, blocks: readonly Capsule[], projection: Projection): Label[] {
-  const width = textWidth(name, LABEL_FONT_SIZE)
-  const choices: { label: Label; cost: number }[] = []
-  for (const block of blocks) {
-    const length = distance(block.from, block.to)
-    const tilt = readableTilt(block)
-    const beside = Math.max(block.radius, LINE_WIDTHS.course / 2) + HALF_HEIGHT + 2
-    for (let along = width / 2; along <= length - width / 2; along += SLIDE_STEP) {
-      const middle = partWay(block.from, block.to, along / length)
-      for (const offset of [0, beside, -beside]) {
-        const label = labelAt(name, width, stepped(middle, offset, tilt), tilt)
-        choices.push({ label, cost: untidiness(label, projection) + (offset ? BESIDE_COST : 0) })
-      }
-    }
-  }
-  return choices.sort((a, b) => a.cost - b.cost).map(({ label }) => label)
-}
+/** More names than this crowd out the ones that a walker needs. */
+const MOST_STREETS = 7
 
 /** The straight pieces of each named street that are in view. */
 function blocksByName(streets: readonly Street[], projection: Projection): Map<string, Capsule[]> {
@@ -76,14 +30,14 @@ function blocksByName(streets: readonly Street[], projection: Projection): Map<s
   return blocks
 }
 
-function nearestFirst(blocks: Map<string, Capsule[]>, pins: readonly Point[]): string[] {
+function namesAlong(walk: readonly Point[], blocks: Map<string, Capsule[]>): WantedName[] {
   return [...blocks]
-    .map(([name, pieces]) => ({
-      name,
-      gap: Math.min(...pieces.flatMap((piece) => pins.map((pin) => distanceTo(piece, pin)))),
+    .map(([text, pieces]) => ({
+      text,
+      gap: Math.min(...pieces.flatMap((piece) => walk.map((turn) => distanceTo(piece, turn)))),
     }))
     .sort((a, b) => a.gap - b.gap)
-    .map(({ name }) => name)
+    .slice(0, MOST_STREETS)
 }
 
 export function placeLabels(
@@ -92,16 +46,26 @@ export function placeLabels(
   projection: Projection,
   marks: readonly Capsule[],
 ): Label[] {
-  const blocks = blocksByName(streets, projection)
-  const pins = scene.pins.map(({ at }) => project(projection, at))
-  const names = scene.streetNames ?? nearestFirst(blocks, pins)
+  const labels: Label[] = []
   const taken = [...marks]
-  return [
-    ...scene.places.map((place) => placeChoices(place, projection)),
-    ...names.map((name) => streetChoices(name, blocks.get(name) ?? [], projection)),
-  ].flatMap((choices) => {
-    const label = choices.find(({ shape }) => fitsIn(shape, projection) && isClear(shape, taken))
-    if (label) taken.push(label.shape)
-    return label ?? []
-  })
+  function place(choices: readonly Label[], bestAvoided: readonly Capsule[]): void {
+    const isFree = ({ shape }: Label): boolean =>
+      fitsIn(shape, projection) && isClear({ ...shape, radius: shape.radius + CLEARANCE }, taken)
+    const label =
+      choices.find((choice) => isFree(choice) && isClear(choice.shape, bestAvoided)) ??
+      choices.find(isFree)
+    if (!label) return
+    labels.push(label)
+    taken.push(label.shape)
+  }
+
+  for (const name of scene.places) place(placeChoices(name, projection), [])
+
+  const blocks = blocksByName(streets, projection)
+  const walk = scene.lines.flatMap(({ kind, path }) => (kind === 'walk' ? path : []))
+  for (const name of scene.streetNames ?? namesAlong(projectPath(projection, walk), blocks)) {
+    const otherStreets = [...blocks].flatMap(([text, pieces]) => (text === name.text ? [] : pieces))
+    place(streetChoices(name, blocks.get(name.text) ?? [], projection), name.at ? [] : otherStreets)
+  }
+  return labels
 }

@@ -62,7 +62,7 @@ export function placeMarks(scene: Scene, projection: Projection): Marks {
     projection,
   )
   const anchors = scene.pins.map((pin) => ({ pin, shape: pinShape(pin, projection, course) }))
-  const pinShapes = anchors.map(({ shape }) => shape)
+  const pinShapes = anchors.flatMap(({ pin, shape }) => (pin.kind === 'approach' ? [] : shape))
   const taken = [...pinShapes, ...lineShapes(scene.lines, projection)]
 
   const pins = anchors.map(({ pin, shape }) => {

@@ -10,7 +10,8 @@ export const LINE_WIDTHS: Record<LineKind, number> = {
 }
 
 export const PIN_RADII: Record<PinKind, number> = {
-  stand: 8.5,
+  approach: LINE_WIDTHS.course / 2,
+  stand: 9,
   station: 6,
   spot: 4,
   numbered: 13,
@@ -23,9 +24,12 @@ export const LABEL_FONT_SIZE = 11
 export const CALLOUTS = {
   strong: { fontSize: 12, radius: 13, padding: 9 },
   plain: { fontSize: 11, radius: 12, padding: 8 },
+  course: { fontSize: 11, radius: 10, padding: 7 },
 } as const
 export const BADGE = { size: 16, step: 18 } as const
 export const COMPASS_RADIUS = 15
+
+export const SIDEWALK_METERS = 3
 
 const STREET_WIDTHS: Record<StreetKind, { meters: number; least: number }> = {
   path: { meters: 2.5, least: 1 },

@@ -36,14 +36,16 @@ export interface Arrow {
 
 export interface Callout {
   text: string
-  tone: 'strong' | 'plain'
+  tone: 'strong' | 'plain' | 'course'
   /** Subway lines, shown as badges before the text. */
   routes?: readonly string[]
   /** Where it sits from its pin if there is room, clockwise from the top of the map. */
   sideDeg: number
 }
 
-export type PinKind = 'stand' | 'station' | 'spot' | 'numbered' | 'start' | 'finish' | 'gate'
+/** An `approach` has no head: only its callout shows, where runners come into view. */
+export type PinKind =
+  'approach' | 'stand' | 'station' | 'spot' | 'numbered' | 'start' | 'finish' | 'gate'
 
 export interface Pin {
   kind: PinKind
@@ -72,8 +74,8 @@ export interface Scene {
   arrows: readonly Arrow[]
   pins: readonly Pin[]
   places: readonly PlaceName[]
-  /** The only streets to name, most important first. Without it, all that fit are named. */
-  streetNames?: readonly string[]
+  /** The streets to name and near where. Without it, those along the walk are named. */
+  streetNames?: readonly PlaceName[]
   legend?: readonly LegendEntry[]
 }
 

@@ -1,4 +1,3 @@
-import { present } from '@/utils/lists'
 import type { CoursePath, Spot, Station } from '../atlas'
 import { sliceCourse } from '../course'
 import { movedBy, type LatLng } from '../geo'
@@ -13,11 +12,10 @@ import {
   viewingAreas,
   type FinishArea,
 } from './finishScene'
-import { turnedMeters } from './projection'
-import type { Framing, Line, Pin, Scene } from './scene'
-import { angleBetween, stepped } from './shapes'
+import type { Framing, Line, Scene } from './scene'
+import { approachPin, CLOSE_UP_METERS, curbPins, isCloseUp } from './spotPins'
 
-export interface SpotFacts {
+interface SpotFacts {
   spot: Spot
   course: CoursePath
   bibColor: BibColor | null
@@ -27,19 +25,14 @@ export interface SpotFacts {
   finishArea: FinishArea
 }
 
-/** A walk this short gets a close-up of its corner, reaching this far up and down the map. */
-const CLOSE_UP_METERS = 52
 const COURSE_REACH_METERS = 1200
-const ARROW_METERS = { closeUp: 24, wide: 100 }
-
-function isCloseUp(spot: Spot): boolean {
-  return spot.walkMeters < CLOSE_UP_METERS
-}
+const CLOSE_UP_ARROW_METERS = 20
+const ARROWS_PER_WALK_LENGTH = 5
 
 function frame(spot: Spot, curbs: readonly Curb[]): Framing {
   // The quarter turn of the street grid that is nearest to north, so that west stays on the left.
   const upDeg = spot.runnerBearingDeg - 90 * Math.round(spot.runnerBearingDeg / 90)
-  const heights = [224, 300] as const
+  const heights = [244, 300] as const
   if (!isCloseUp(spot)) {
     return { upDeg, heights, focus: [spot, ...spot.walkPath], margin: { x: 42, y: 48 } }
   }
@@ -49,40 +42,10 @@ function frame(spot: Spot, curbs: readonly Curb[]): Framing {
   return { upDeg, heights, focus, margin: { x: 0, y: 0 } }
 }
 
-/** The two callouts lean away from the course, and away from each other. */
-function curbPins({ spot, station }: SpotFacts, curb: Curb, upDeg: number): Pin[] {
-  const { side, stand, title, walk } = curb
-  const exit = present(walk[0], 'station exit')
-  const asideDeg = spot.runnerBearingDeg + (side.runnerSide === 'right' ? 90 : -90)
-  const isExitAhead = turnedMeters(stand, exit, spot.runnerBearingDeg).y < 0
-  const exitDeg = spot.runnerBearingDeg + (isExitAhead ? 0 : 180)
-  const leaning = (alongDeg: number): number => {
-    const zero = { x: 0, y: 0 }
-    const lean = stepped(stepped(zero, 1, asideDeg), 1, alongDeg)
-    return Math.round(angleBetween(zero, lean) - upDeg)
-  }
-  const standDeg = leaning(isCloseUp(spot) ? exitDeg + 180 : upDeg)
-  const stationDeg = isCloseUp(spot) ? leaning(exitDeg) : 0
-  return [
-    {
-      kind: 'stand',
-      at: stand,
-      asideDeg,
-      callout: { text: title, tone: 'strong', sideDeg: standDeg },
-    },
-    {
-      kind: 'station',
-      at: exit,
-      asideDeg,
-      callout: { text: 'Exit', tone: 'plain', routes: station.routes, sideDeg: stationDeg },
-    },
-  ]
-}
-
 function describe({ spot, station }: SpotFacts, curbs: readonly Curb[]): string {
   const from = ['south', 'west', 'north', 'east'][Math.round(spot.runnerBearingDeg / 90) % 4]
   const sides = curbs.map(({ side, title }) => {
-    const lead = curbs.length > 1 ? `${title} bibs: stand` : 'Stand'
+    const lead = curbs.length > 1 ? `${title}: stand` : 'Stand'
     return `${lead} on the ${side.compass} side, the runner’s ${side.runnerSide}.`
   })
   return [
@@ -100,10 +63,11 @@ function withFinish(scene: Scene, { course, finishArea }: SpotFacts): Scene {
       ...scene.framing,
       upDeg: MANHATTAN_GRID_DEG,
       margin: { x: 36, y: 30 },
-      heights: [300, 380],
+      heights: [330, 380],
     },
     areas: viewingAreas(finishArea, course),
     pins: [...scene.pins, finishPin(course, -90)],
+    streetNames: finishArea.walkStreetNames,
     legend: VIEWING_LEGEND,
   }
 }
@@ -116,7 +80,7 @@ export function spotScene(facts: SpotFacts): Scene {
     spot.courseMeters - COURSE_REACH_METERS,
     spot.courseMeters + COURSE_REACH_METERS,
   ] as const
-  const arrowMeters = isCloseUp(spot) ? ARROW_METERS.closeUp : ARROW_METERS.wide
+  const arrowMeters = Math.max(CLOSE_UP_ARROW_METERS, spot.walkMeters / ARROWS_PER_WALK_LENGTH)
   const scene: Scene = {
     baseMapId: spot.id,
     description: describe(facts, curbs),
@@ -127,8 +91,12 @@ export function spotScene(facts: SpotFacts): Scene {
       { kind: 'course', path: sliceCourse(roadway, ...stretch) },
     ]),
     arrows: curbs.flatMap(({ roadway }) => arrowsAlong(roadway, stretch, arrowMeters)),
-    pins: curbs.flatMap((curb) => curbPins(facts, curb, framing.upDeg)),
+    pins: curbs.flatMap((curb) => curbPins(spot, curb, facts.station.routes, framing.upDeg)),
     places: [],
   }
-  return spot.courseMeters === RACE_METERS ? withFinish(scene, facts) : scene
+  if (spot.courseMeters === RACE_METERS) return withFinish(scene, facts)
+  const [curb, secondCurb] = curbs
+  return curb && !secondCurb
+    ? { ...scene, pins: [...scene.pins, approachPin(spot, curb, framing.upDeg)] }
+    : scene
 }
