@@ -4,12 +4,18 @@ import { ErrorBoundary } from 'react-error-boundary'
 import { CrashScreen } from '@/components/shell/CrashScreen'
 import { Shell } from '@/components/shell/Shell'
 import { useAppFonts } from '@/hooks/useAppFonts'
+import { useRunningClock } from '@/hooks/useClock'
+import { useLocationWatch } from '@/hooks/useLocation'
+import { useSettings } from '@/hooks/useSettings'
+import { useLoadedData } from '@/hooks/useStorage'
 import { RootNavigator } from '@/navigation/RootNavigator'
 
 void SplashScreen.preventAutoHideAsync()
 
 export function App(): ReactNode {
-  const isReady = useAppFonts()
+  const hasFonts = useAppFonts()
+  const hasData = useLoadedData()
+  const isReady = hasFonts && hasData
   const [hasCrashed, setCrashed] = useState(false)
 
   useEffect(() => {
@@ -20,8 +26,25 @@ export function App(): ReactNode {
   return (
     <Shell>
       <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setCrashed(true)}>
-        <RootNavigator onboarded startAtHome={hasCrashed} />
+        <LoadedApp startAtHome={hasCrashed} />
       </ErrorBoundary>
     </Shell>
   )
+}
+
+function LoadedApp({ startAtHome }: { startAtHome: boolean }): ReactNode {
+  const [{ onboarded }] = useSettings()
+  return (
+    <>
+      <Watchers />
+      <RootNavigator onboarded={onboarded} startAtHome={startAtHome} />
+    </>
+  )
+}
+
+/** A component of its own, so that what these hooks watch never renders the screens again. */
+function Watchers(): null {
+  useRunningClock()
+  useLocationWatch()
+  return null
 }

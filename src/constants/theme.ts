@@ -21,6 +21,7 @@ const light = {
   scrim: '#0B171480',
   /** The dark pill of the tab bar and the toast, with its text and its accent. */
   glass: '#1B2B26F7',
+  solidGlass: '#1B2B26',
   glassBorder: '#1B2B26',
   onGlass: '#EAEFEC',
   accentOnGlass: '#3DDFB1',
@@ -47,6 +48,7 @@ const dark: Colors = {
   dangerTint: '#35211E',
   scrim: '#000000A6',
   glass: '#223731F7',
+  solidGlass: '#223731',
   glassBorder: '#355047',
   onGlass: '#EAEFEC',
   accentOnGlass: '#3DDFB1',

@@ -7,9 +7,8 @@ import Flag from 'lucide-react-native/icons/flag'
 import Settings2 from 'lucide-react-native/icons/settings-2'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
-import { useWindowDimensions } from 'react-native'
-import { enableScreens } from 'react-native-screens'
-import { SIDEBAR_BREAKPOINT } from '@/constants/theme'
+import { enableScreens, screensEnabled } from 'react-native-screens'
+import { useIsWide } from '@/hooks/useIsWide'
 import { RaceInfoScreen } from '@/screens/RaceInfoScreen'
 import { RunnersScreen } from '@/screens/RunnersScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
@@ -18,7 +17,7 @@ import type { TabParams } from './routes'
 import { SideTabBar } from './SideTabBar'
 
 // Off by default on the web, where the keyboard could then reach the controls of hidden tabs.
-enableScreens()
+if (!screensEnabled()) enableScreens()
 
 const Tab = createBottomTabNavigator<TabParams>()
 
@@ -27,7 +26,7 @@ function tabOptions(title: string, Drawing: LucideIcon): BottomTabNavigationOpti
 }
 
 export function TabNavigator(): ReactNode {
-  const isWide = useWindowDimensions().width >= SIDEBAR_BREAKPOINT
+  const isWide = useIsWide()
   return (
     <Tab.Navigator
       tabBar={(props) => (isWide ? <SideTabBar {...props} /> : <PillTabBar {...props} />)}

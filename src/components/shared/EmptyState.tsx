@@ -44,4 +44,7 @@ export function EmptyState({
   )
 }
 
-const styles = StyleSheet.create({ body: { padding: space.lg }, words: { padding: space.md } })
+const styles = StyleSheet.create({
+  body: { padding: space.lg },
+  words: { maxWidth: 300, alignSelf: 'center', padding: space.md },
+})

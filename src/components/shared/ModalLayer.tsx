@@ -7,7 +7,7 @@ import type { ModalLayerProps } from './types'
 const FADE_MILLISECONDS = 150
 
 /** Draws over the whole app. It is no native modal, because iOS presents only one at a time. */
-export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactNode {
+export function ModalLayer({ label, covered, onClose, children }: ModalLayerProps): ReactNode {
   const close = useEffectEvent(onClose)
 
   useEffect(() => {
@@ -24,6 +24,7 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
       <Animated.View
         role="dialog"
         aria-label={label}
+        aria-hidden={covered}
         onAccessibilityEscape={onClose}
         entering={FadeIn.duration(FADE_MILLISECONDS)}
         exiting={FadeOut.duration(FADE_MILLISECONDS)}

@@ -7,12 +7,12 @@ import { Toast } from './Toast'
 import type { ModalLayerProps } from './types'
 
 /** What sheets and dialogs share: a dimmed backdrop, and closing by a tap on it, Back or Escape. */
-export function Overlay({ label, onClose, children }: ModalLayerProps): ReactNode {
+export function Overlay({ label, onClose, children }: Omit<ModalLayerProps, 'covered'>): ReactNode {
   const styles = useStyles()
   const isTop = useIsTopOverlay()
   return (
-    <ModalLayer label={label} onClose={onClose}>
-      <View aria-hidden={!isTop} style={styles.layer}>
+    <ModalLayer label={label} covered={!isTop} onClose={onClose}>
+      <View style={styles.layer}>
         <View
           onStartShouldSetResponder={() => true}
           onResponderRelease={(event) => {

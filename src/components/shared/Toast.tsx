@@ -62,7 +62,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: space.xl,
     borderWidth: 1,
     borderColor: colors.glassBorder,
-    backgroundColor: colors.glass,
+    backgroundColor: colors.solidGlass,
     boxShadow: FLOATING_SHADOW,
   },
   action: { justifyContent: 'flex-end' },

@@ -9,15 +9,13 @@ export type InputComponent = ComponentType<InputProps>
 export interface TimeInputProps {
   label: string
   value: Instant
-  /** The value as the app writes it, for the button that opens Android's dialog. */
-  display: string
-  /** Whether Android's dialog has a 24-hour dial. The other pickers follow the device. */
-  is24Hour?: boolean
   onPick: (time: ClockTime) => void
 }
 
 export interface ModalLayerProps {
   label: string
+  /** Another layer lies above this one. */
+  covered: boolean
   onClose: () => void
   children: ReactNode
 }

@@ -23,7 +23,7 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
       keyboardVerticalOffset={-bottom}
       style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <Column grow role="main" aria-hidden={isCovered}>
+      <Column grow role="main" aria-hidden={isCovered} collapsable={false}>
         {children}
         {!isCovered && <Toast edge="bottom" />}
       </Column>
