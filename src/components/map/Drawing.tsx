@@ -44,7 +44,7 @@ export const Drawing = memo(function Drawing({ scene, projection }: DrawingProps
         />
       ))}
       <Arrows arrows={marks.arrows} />
-      <Labels labels={placeLabels(scene, baseMap.streets, projection, marks.taken)} />
+      <Labels labels={placeLabels(scene, baseMap.streets, projection, marks)} />
       {marks.pins.map((pin, index) => (
         <MapPin key={index} pin={pin} />
       ))}

@@ -7,11 +7,14 @@ import type { Pin, PlaceName, Scene } from './scene'
 /** Lays the course on its side, with the start on the left. */
 const SIDEWAYS_DEG = -64
 
+/** The course only touches the Bronx, so the view reaches a little farther to fit its name. */
+const BRONX = { lat: 40.814, lng: -73.902 }
+
 const BOROUGHS: readonly PlaceName[] = [
-  { text: 'Brooklyn', at: { lat: 40.632, lng: -73.965 } },
+  { text: 'Brooklyn', at: { lat: 40.636, lng: -73.972 } },
   { text: 'Queens', at: { lat: 40.74, lng: -73.905 } },
-  { text: 'Manhattan', at: { lat: 40.732, lng: -73.996 } },
-  { text: 'Bronx', at: { lat: 40.814, lng: -73.902 } },
+  { text: 'Manhattan', at: { lat: 40.733, lng: -73.992 } },
+  { text: 'Bronx', at: BRONX },
 ]
 
 export function courseScene(course: CoursePath, spots: readonly Spot[]): Scene {
@@ -20,7 +23,7 @@ export function courseScene(course: CoursePath, spots: readonly Spot[]): Scene {
     description: `Map of the course and its ${spots.length} spots, from Staten Island through Brooklyn, Queens, Manhattan and the Bronx to Central Park.`,
     framing: {
       upDeg: SIDEWAYS_DEG,
-      focus: [...course.points, ...BOROUGHS.map(({ at }) => at)],
+      focus: [...course.points, BRONX],
       margin: { x: 24, y: 20 },
       heights: [156, 260],
     },

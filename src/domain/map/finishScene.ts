@@ -67,7 +67,7 @@ export function finishScene(area: FinishArea, course: CoursePath): Scene {
       upDeg: MANHATTAN_GRID_DEG,
       focus: areas.flatMap(({ outline }) => outline),
       margin: { x: 24, y: 30 },
-      heights: [480, 540],
+      heights: [496, 540],
     },
     areas,
     lines: [

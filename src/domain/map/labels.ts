@@ -1,5 +1,6 @@
 // Names places and streets, most important first. A name with no free room is left out.
 import { CLEARANCE, placeChoices, streetChoices, type Label, type WantedName } from './labelChoices'
+import type { Marks } from './marks'
 import { streetWidth } from './metrics'
 import { projectPath, type Projection } from './projection'
 import type { Scene, Street } from './scene'
@@ -15,6 +16,7 @@ import {
 
 /** More names than this crowd out the ones that a walker needs. */
 const MOST_STREETS = 7
+const ROOM_AROUND_CALLOUTS = 10
 
 /** The straight pieces of each named street that are in view. */
 function blocksByName(streets: readonly Street[], projection: Projection): Map<string, Capsule[]> {
@@ -44,10 +46,10 @@ export function placeLabels(
   scene: Scene,
   streets: readonly Street[],
   projection: Projection,
-  marks: readonly Capsule[],
+  marks: Marks,
 ): Label[] {
   const labels: Label[] = []
-  const taken = [...marks]
+  const taken = [...marks.taken]
   function place(choices: readonly Label[], bestAvoided: readonly Capsule[]): void {
     const isFree = ({ shape }: Label): boolean =>
       fitsIn(shape, projection) && isClear({ ...shape, radius: shape.radius + CLEARANCE }, taken)
@@ -62,10 +64,16 @@ export function placeLabels(
   for (const name of scene.places) place(placeChoices(name, projection), [])
 
   const blocks = blocksByName(streets, projection)
+  const nearCallouts = marks.pins.flatMap(({ callout }) =>
+    callout ? { ...callout.shape, radius: callout.shape.radius + ROOM_AROUND_CALLOUTS } : [],
+  )
   const walk = scene.lines.flatMap(({ kind, path }) => (kind === 'walk' ? path : []))
   for (const name of scene.streetNames ?? namesAlong(projectPath(projection, walk), blocks)) {
     const otherStreets = [...blocks].flatMap(([text, pieces]) => (text === name.text ? [] : pieces))
-    place(streetChoices(name, blocks.get(name.text) ?? [], projection), name.at ? [] : otherStreets)
+    place(
+      streetChoices(name, blocks.get(name.text) ?? [], projection),
+      name.at ? [] : [...nearCallouts, ...otherStreets],
+    )
   }
   return labels
 }

@@ -50,7 +50,7 @@ export function curbPins(spot: Spot, curb: Curb, routes: readonly string[], upDe
 
 /** Says what the line is, where runners come into view. Only a close-up has room across the street. */
 export function approachPin(spot: Spot, { roadway, side }: Curb, upDeg: number): Pin {
-  const before = isCloseUp(spot) ? CLOSE_UP_METERS * 0.7 : spot.walkMeters / 4
+  const before = isCloseUp(spot) ? CLOSE_UP_METERS * 0.7 : spot.walkMeters / 4.5
   const sideDeg = towardCurb(spot, side) - upDeg + (isCloseUp(spot) ? 180 : 0)
   return {
     kind: 'approach',
