@@ -1,0 +1,41 @@
+import { useMemo } from 'react'
+import { LINKS } from '@/data/links'
+import { copyText, openPage } from '@/services/links'
+import { shareText } from '@/services/share'
+import { useFeedback } from './useFeedback'
+
+interface Outside {
+  open: (url: string) => void
+  /** No link opens one bib, so the bib is copied for the tracker's search box. */
+  openTracker: (bib: string) => void
+  share: (text: string) => void
+}
+
+/** The ways out of the app. Each says so when it fails. */
+export function useOutside(): Outside {
+  const { toast } = useFeedback()
+  return useMemo(() => {
+    const open = (url: string): void => {
+      openPage(url).catch(() => toast({ message: `Couldn't open ${url}. Try it in your browser.` }))
+    }
+    return {
+      open,
+      openTracker(bib) {
+        void copyText(bib).then((copied) =>
+          toast({
+            message: copied
+              ? `Bib ${bib} copied. Paste it into the tracker's search.`
+              : `Search the tracker for bib ${bib}.`,
+          }),
+        )
+        open(LINKS.tracker)
+      },
+      share(text) {
+        shareText(text).then(
+          (how) => how === 'copied' && toast({ message: 'Copied. Paste it into your chat.' }),
+          () => toast({ message: "Couldn't share that. Try again." }),
+        )
+      },
+    }
+  }, [toast])
+}
