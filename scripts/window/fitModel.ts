@@ -1,7 +1,7 @@
-import { projectionOf } from '@/domain/projection'
 import type { WindowEnd, WindowModel } from '@/domain/watchWindow'
-import { present } from '@/utils/lists'
+import { projectionOf } from '@/domain/windowFeatures'
 import { seededRandom } from '../lib/random'
+import { quantile } from '../subway/collections'
 import type { Finisher } from './finishers'
 import { quantileRegression } from './quantileRegression'
 import { SCENARIOS, trialOf, type Scenario } from './scenarios'
@@ -24,14 +24,14 @@ const { A, B, C, D } = SCENARIOS
 
 /** A long start delay means a fast pace, so after a sighting it belongs to the early end. */
 const RECIPES: Record<keyof WindowModel, Recipe> = {
-  early: { scenarios: [A, B, C], delayShare: 0.9, passShare: 0.03 },
-  late: { scenarios: [A, B, C], delayShare: 0.1, passShare: 0.93 },
-  unseen: { scenarios: [D], delayShare: 0.8, passShare: 0.9 },
+  early: { scenarios: [A, B, C], delayShare: 0.95, passShare: 0.035 },
+  late: { scenarios: [A, B, C], delayShare: 0.05, passShare: 0.905 },
+  unseen: { scenarios: [D], delayShare: 0.8, passShare: 0.86 },
 }
 
 function fitEnd(finishers: readonly Finisher[], recipe: Recipe): WindowEnd {
-  const delays = finishers.map((finisher) => finisher.startDelay).sort((a, b) => a - b)
-  const startDelay = present(delays[Math.floor(delays.length * recipe.delayShare)], 'start delay')
+  const delays = finishers.map((finisher) => finisher.startDelay)
+  const startDelay = quantile(delays, recipe.delayShare)
   const random = seededRandom(SEED)
   const trials = finishers.flatMap((finisher) =>
     recipe.scenarios.flatMap((scenario) =>

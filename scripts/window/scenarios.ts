@@ -7,7 +7,7 @@ import { goalFromFirst, gunTime, type Finisher } from './finishers'
 
 const FAR_METERS = 4000
 const NEAR_METERS = 3000
-export const TAP_ERROR = 30 * SECOND
+const TAP_ERROR = 30 * SECOND
 
 /** Runners who were seen all get one goal, so that it gives away nothing about their race. */
 const COMMON_GOAL_SECONDS = 4.5 * 3600

@@ -2,6 +2,7 @@ import { passRange, type PassRange, type Progress } from '@/domain/pace'
 import { MINUTE } from '@/domain/time'
 import { watchWindow, type WatchWindow, type WindowModel } from '@/domain/watchWindow'
 import { seededRandom } from '../lib/random'
+import { mean } from '../subway/collections'
 import type { Finisher } from './finishers'
 import { trialOf, type Scenario } from './scenarios'
 
@@ -29,8 +30,8 @@ interface Score {
   standardError: number
 }
 
-const mean = <T>(items: readonly T[], value: (item: T) => number | boolean): number =>
-  items.reduce((sum, item) => sum + Number(value(item)), 0) / items.length
+const meanBy = <T>(items: readonly T[], value: (item: T) => number | boolean): number =>
+  mean(items.map((item) => Number(value(item))))
 
 /** Asks a rule every question of a scenario about every runner. */
 export function score(rule: Rule, scenario: Scenario, finishers: readonly Finisher[]): Score {
@@ -41,18 +42,18 @@ export function score(rule: Rule, scenario: Scenario, finishers: readonly Finish
       return { passedAt, ...rule(progress, courseMeters, passRange(progress, courseMeters)) }
     })
     return {
-      before: mean(answers, ({ passedAt, watchFrom }) => passedAt < watchFrom),
-      after: mean(answers, ({ passedAt, watchUntil }) => passedAt > watchUntil),
-      width: mean(answers, ({ watchFrom, watchUntil }) => watchUntil - watchFrom),
+      before: meanBy(answers, ({ passedAt, watchFrom }) => passedAt < watchFrom),
+      after: meanBy(answers, ({ passedAt, watchUntil }) => passedAt > watchUntil),
+      width: meanBy(answers, ({ watchFrom, watchUntil }) => watchUntil - watchFrom),
     }
   })
-  const outside = mean(runners, ({ before, after }) => before + after)
-  const variance = mean(runners, ({ before, after }) => (before + after - outside) ** 2)
+  const outside = meanBy(runners, ({ before, after }) => before + after)
+  const variance = meanBy(runners, ({ before, after }) => (before + after - outside) ** 2)
   return {
     inside: 1 - outside,
-    before: mean(runners, ({ before }) => before),
-    after: mean(runners, ({ after }) => after),
-    widthMinutes: mean(runners, ({ width }) => width) / MINUTE,
+    before: meanBy(runners, ({ before }) => before),
+    after: meanBy(runners, ({ after }) => after),
+    widthMinutes: meanBy(runners, ({ width }) => width) / MINUTE,
     standardError: Math.sqrt(variance / runners.length),
   }
 }

@@ -1,11 +1,11 @@
 // The lopsided window around the range that real runners pass in. See docs/watch-window.md.
 import { clamp } from '@/utils/numbers'
 import type { PassRange, Progress } from './pace'
-import { HUMAN_PACE, projectionOf } from './projection'
+import { HUMAN_PACE, projectionOf } from './windowFeatures'
 import { MINUTE, type Instant } from './time'
 
 /** A toilet line or a hug costs as much over one mile as over ten, and no split foretells it. */
-const PAUSE = 4 * MINUTE
+const PAUSE = 6 * MINUTE
 
 /** The fitted constants for one end of the window. */
 export interface WindowEnd {

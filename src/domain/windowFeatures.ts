@@ -55,6 +55,9 @@ export function projectionOf(
     return { from, meters, pace: progress.pace, features: [shareAhead ** 2] }
   }
   const pace = netPace(progress, startDelay)
-  const features = [1, anchor.courseMeters / RACE_METERS, shareAhead, fade(progress, pace)]
+  const shareDone = anchor.courseMeters / RACE_METERS
+  // Peaks at halfway, when the pace so far is all from the easy half and the hard one lies ahead.
+  const midRace = shareDone * (1 - shareDone)
+  const features = [1, midRace, shareAhead, fade(progress, pace)]
   return { from: anchor.seenAt, meters, pace, features }
 }
