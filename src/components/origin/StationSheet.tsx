@@ -1,0 +1,95 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed'
+import Ship from 'lucide-react-native/icons/ship'
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react'
+import { Keyboard } from 'react-native'
+import {
+  Button,
+  Column,
+  Divider,
+  Input,
+  Notice,
+  SectionLabel,
+  Sheet,
+  SheetList,
+} from '@/components/shared'
+import { stations } from '@/data/stations'
+import type { Station } from '@/domain/atlas'
+import { needsFerry } from '@/domain/origin'
+import { searchStations } from '@/domain/stationSearch'
+import { useOriginActions } from '@/hooks/useOriginActions'
+import { StationRow } from './StationRow'
+import { FERRY_ADVICE, FERRY_STATIONS, HUBS } from './suggestions'
+
+interface StationSheetProps {
+  open: boolean
+  onClose: () => void
+}
+
+/** Asks where the spectator starts from, and saves the answer. */
+export function StationSheet({ open, onClose }: StationSheetProps): ReactNode {
+  return (
+    <Sheet tall open={open} title="Starting station" onClose={onClose}>
+      <StationPicker onDone={onClose} />
+    </Sheet>
+  )
+}
+
+function StationPicker({ onDone }: { onDone: () => void }): ReactNode {
+  const { startFromStation, startFromLocation } = useOriginActions()
+  const [typed, setTyped] = useState('')
+  const [byFerry, setByFerry] = useState(false)
+  const query = useDeferredValue(typed).trim()
+  const found = useMemo(() => (query ? searchStations(stations, query) : HUBS), [query])
+
+  function pick(station: Station): void {
+    Keyboard.dismiss()
+    if (needsFerry(station)) return setByFerry(true)
+    startFromStation(station)
+    onDone()
+  }
+
+  const beforeTyping = (
+    <Column gap="md">
+      <Button
+        variant="outline"
+        icon={LocateFixed}
+        label="Use my location"
+        onPress={() => void startFromLocation().then((allowed) => allowed && onDone())}
+      />
+      <SectionLabel>Popular starting points</SectionLabel>
+    </Column>
+  )
+
+  return (
+    <>
+      <Input
+        aria-label="Search stations"
+        placeholder="Station, street or line"
+        autoCorrect={false}
+        autoCapitalize="none"
+        clearButtonMode="while-editing"
+        enterKeyHint="search"
+        value={typed}
+        onChangeText={(text) => {
+          setTyped(text)
+          setByFerry(false)
+        }}
+      />
+      {byFerry && <Notice alert variant="accent" icon={Ship} {...FERRY_ADVICE} />}
+      <SheetList<Station>
+        data={byFerry ? FERRY_STATIONS : found}
+        keyExtractor={({ id }: Station) => id}
+        renderItem={({ item }: { item: Station }) => <StationRow station={item} onPick={pick} />}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={query ? null : beforeTyping}
+        ListEmptyComponent={
+          <Notice
+            alert
+            title="No station by that name"
+            message="Try a street number such as 86, a cross street, or a line and a borough such as Q Brooklyn."
+          />
+        }
+      />
+    </>
+  )
+}

@@ -1,0 +1,30 @@
+import { atlas } from '@/data/atlas'
+import type { Station } from '@/domain/atlas'
+import { withLocationPreferred, withPickedStation } from '@/domain/edits/whereabouts'
+import { edit } from '@/stores/dataStore'
+import { toast } from '@/stores/feedbackStore'
+import { useLocationAccess } from './useLocation'
+
+interface OriginActions {
+  /** False once the system will no longer show its prompt. */
+  canLocate: boolean
+  startFromStation: (station: Station) => void
+  /** Asks for permission if it must, and tells whether it was given. */
+  startFromLocation: () => Promise<boolean>
+}
+
+export function useOriginActions(): OriginActions {
+  const { permission, status, request } = useLocationAccess()
+  return {
+    canLocate: permission !== 'denied',
+    startFromStation: ({ id }) =>
+      edit((data, now) => withPickedStation(data, atlas, id, now, status)),
+    async startFromLocation() {
+      const allowed = permission === 'granted' || (await request()) === 'granted'
+      if (allowed) edit(withLocationPreferred)
+      else
+        toast({ message: 'Location is off. Pick a station, or allow location in your settings.' })
+      return allowed
+    },
+  }
+}

@@ -1,0 +1,46 @@
+import type { Spot } from '@/domain/atlas'
+import { withMiss } from '@/domain/edits/stops'
+import { withCheckIn, withHeading, withoutHeading } from '@/domain/edits/whereabouts'
+import type { Move } from '@/domain/journey'
+import { currentData, edit } from '@/stores/dataStore'
+import { toast } from '@/stores/feedbackStore'
+
+interface TripActions {
+  /** "On my way". */
+  setOff: (runnerId: string, move: Move) => void
+  cancelTrip: () => void
+  /** "I'm here", with Undo. */
+  arriveAt: (spot: Spot) => void
+  /** "I missed them", with Undo. */
+  markMissed: (runnerId: string, spot: Spot) => void
+  takeBackMiss: (runnerId: string, spot: Spot) => void
+}
+
+function takeBackMiss(runnerId: string, spot: Spot): void {
+  edit((data) => withMiss(data, { runnerId, spotId: spot.id }, false))
+}
+
+const actions: TripActions = {
+  setOff: (runnerId, move) => edit((data, now) => withHeading(data, runnerId, move, now)),
+  cancelTrip: () => edit(withoutHeading),
+  arriveAt(spot) {
+    const { checkIn, heading } = currentData().whereabouts
+    const undo = (): void =>
+      edit((data) => ({ ...data, whereabouts: { ...data.whereabouts, checkIn, heading } }))
+    edit((data, now) => withCheckIn(data, spot.id, now))
+    toast({ message: `You're at ${spot.name}.`, action: { label: 'Undo', onPress: undo } })
+  },
+  markMissed(runnerId, spot) {
+    edit((data) => withMiss(data, { runnerId, spotId: spot.id }, true))
+    toast({
+      message: `${spot.name} is marked as missed.`,
+      action: { label: 'Undo', onPress: () => takeBackMiss(runnerId, spot) },
+    })
+  },
+  takeBackMiss,
+}
+
+/** What the spectator says about their own day. The functions never change between renders. */
+export function useTripActions(): TripActions {
+  return actions
+}
