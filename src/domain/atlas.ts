@@ -8,7 +8,23 @@ export type Borough = 'Staten Island' | 'Brooklyn' | 'Queens' | 'Manhattan' | 'B
 /** The timetable's two directions. They are not compass points: on the L, N is west. */
 export type Direction = 'N' | 'S'
 
-export interface Spot extends LatLng {
+export interface Instruction {
+  title: string
+  detail: string
+}
+
+/** What a visitor is told about a spot. None of it names a side that the bib's color decides. */
+export interface SpotGuide {
+  /** From the platform to the street. */
+  exit: string
+  /** From there on. Empty where the course is at the top of the stairs. */
+  walkSteps: readonly Instruction[]
+  /** The corner where everyone goes in, at a spot with screening. */
+  gate?: string
+  tips: readonly string[]
+}
+
+export interface Spot extends LatLng, SpotGuide {
   id: string
   order: number
   name: string
@@ -27,8 +43,6 @@ export interface Spot extends LatLng {
   /** From the platform to the curb, screening included. */
   walkMinutes: number
   screeningMinutes: number
-  walkSteps: readonly string[]
-  facts: readonly string[]
   /** From a station entrance to where one stands. */
   walkPath: readonly LatLng[]
 }
