@@ -4,7 +4,7 @@ import type { PassRange, Progress } from './pace'
 import { HUMAN_PACE, projectionOf } from './windowFeatures'
 import { MINUTE, type Instant } from './time'
 
-/** A toilet line or a hug costs as much over one mile as over ten, and no split foretells it. */
+/** A bathroom line or a hug costs as much over one mile as over ten, and no split foretells it. */
 const PAUSE = 6 * MINUTE
 
 /** The fitted constants for one end of the window. */
