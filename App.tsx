@@ -1,8 +1,10 @@
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState, type ReactNode } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
+import { RehearsalBar } from '@/components/rehearsal/RehearsalBar'
 import { CrashScreen } from '@/components/shell/CrashScreen'
 import { Shell } from '@/components/shell/Shell'
+import { StorageNotice } from '@/components/shell/StorageNotice'
 import { useAppFonts } from '@/hooks/useAppFonts'
 import { useRunningClock } from '@/hooks/useClock'
 import { useLocationWatch } from '@/hooks/useLocation'
@@ -37,6 +39,8 @@ function LoadedApp({ startAtHome }: { startAtHome: boolean }): ReactNode {
   return (
     <>
       <Watchers />
+      <StorageNotice />
+      <RehearsalBar />
       <RootNavigator onboarded={onboarded} startAtHome={startAtHome} />
     </>
   )

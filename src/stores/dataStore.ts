@@ -1,22 +1,25 @@
+import { create } from 'zustand'
 import type { UserData } from '@/domain/records'
 import type { Instant } from '@/domain/time'
 import { storage } from '@/services/storage'
-import { useStore } from 'zustand'
-import { tick } from './clockStore'
+import { isRehearsing, tick } from './clockStore'
 import { DataKeeper } from './dataKeeper'
 
+/** The real data, which is saved. */
 export const keeper = new DataKeeper(storage)
 
-export function useData<T>(select: (data: UserData) => T): T {
-  return useStore(keeper.store, ({ data }) => select(data))
-}
+/** The data that screens show: the real data or, in a rehearsal, a copy that is never saved. */
+export const useData = create<UserData>(() => keeper.store.getState().data)
 
-export function currentData(): UserData {
-  return keeper.store.getState().data
-}
+export const currentData = useData.getState
 
-/** Applies one of the domain's edits at the present instant, and saves the result. */
+keeper.store.subscribe(({ data }) => {
+  if (!isRehearsing()) useData.setState(data, true)
+})
+
+/** Applies one of the domain's edits at the present instant. */
 export function edit(change: (data: UserData, now: Instant) => UserData): void {
   const now = tick()
-  keeper.change((data) => change(data, now))
+  if (isRehearsing()) useData.setState((data) => change(data, now), true)
+  else keeper.change((data) => change(data, now))
 }

@@ -54,3 +54,8 @@ export function ask<const Value>(question: Question<Value>): Promise<Value | nul
     useFeedbackStore.setState({ question: { ...question, settle } })
   })
 }
+
+export function clearFeedback(): void {
+  useFeedbackStore.getState().question?.settle(null)
+  dismissToast()
+}

@@ -11,6 +11,7 @@ import { storage } from '@/services/storage'
 import { tick } from '@/stores/clockStore'
 import { keeper } from '@/stores/dataStore'
 import { useDeviceStore } from '@/stores/deviceStore'
+import { endRehearsal } from '@/stores/rehearsal'
 import { App } from '../../App'
 
 interface Launch {
@@ -26,6 +27,7 @@ export const wait = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsyn
 /** Starts the whole app, as a cold launch does. */
 export async function launchApp({ data, now = Date.now(), route }: Launch = {}) {
   jest.setSystemTime(now)
+  endRehearsal()
   tick()
   await keeper.erase()
   keeper.store.setState(keeper.store.getInitialState())

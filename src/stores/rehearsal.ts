@@ -1,0 +1,38 @@
+import { atlas } from '@/data/atlas'
+import { raceMorning, rewoundTo, whyNoRehearsal } from '@/domain/rehearsal'
+import { situationOf } from '@/domain/situation'
+import type { Instant } from '@/domain/time'
+import { clamp } from '@/utils/numbers'
+import { isRehearsing, tick, useClockStore } from './clockStore'
+import { currentData, keeper, useData } from './dataStore'
+import { useDeviceStore } from './deviceStore'
+import { clearFeedback } from './feedbackStore'
+
+export function startRehearsal(): void {
+  const now = tick()
+  if (whyNoRehearsal(currentData().runners, now)) return
+  const situation = situationOf(atlas, currentData(), now, useDeviceStore.getState().locationStatus)
+  const { data, span } = raceMorning(atlas, currentData(), situation)
+  // An Undo or a question left over from one side must not act on the other's data.
+  clearFeedback()
+  useClockStore.setState({ now: span.from, rehearsal: { ...span, playing: false } })
+  useData.setState(data, true)
+}
+
+export function endRehearsal(): void {
+  if (!isRehearsing()) return
+  clearFeedback()
+  useData.setState(keeper.store.getState().data, true)
+  useClockStore.setState({ now: Date.now(), rehearsal: null })
+}
+
+export function setRehearsalTime(at: Instant, playing: boolean): void {
+  const { now: before, rehearsal } = useClockStore.getState()
+  if (!rehearsal) return
+  const now = clamp(at, { min: rehearsal.from, max: rehearsal.until })
+  useClockStore.setState({
+    now,
+    rehearsal: { ...rehearsal, playing: playing && now < rehearsal.until },
+  })
+  if (now < before) useData.setState((data) => rewoundTo(data, now), true)
+}
