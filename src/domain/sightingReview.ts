@@ -23,8 +23,13 @@ export interface OddPace {
   verdict: 'fast' | 'slow'
 }
 
+type Refusal = 'before-start' | 'future'
+
+/** Whether the time is that of a tap, or was entered afterwards. */
+export type Entry = 'tapped' | 'entered'
+
 export type SightingReview =
-  | { kind: 'refused'; reason: 'before-start' | 'future' }
+  | { kind: 'refused'; reason: Refusal }
   /** A double tap, which adds nothing. */
   | { kind: 'repeat' }
   /** Each member that is not empty is a question for the spectator. */
@@ -59,6 +64,16 @@ function betterWave(atlas: Atlas, runner: Runner, first: Checkpoint): Wave | nul
   return best && misfit(best.startTime) < misfit(start) / 2 ? best : null
 }
 
+export function refusalOf(
+  atlas: Atlas,
+  runner: Runner,
+  seenAt: Instant,
+  now: Instant,
+): Refusal | null {
+  if (seenAt <= startOf(atlas, runner)) return 'before-start'
+  return seenAt > now ? 'future' : null
+}
+
 /** Reviews a new sighting, or an edited one, which has the id of the sighting that it changes. */
 export function reviewSighting(
   atlas: Atlas,
@@ -66,16 +81,18 @@ export function reviewSighting(
   sightings: readonly Sighting[],
   candidate: Sighting,
   now: Instant,
+  entry: Entry = 'tapped',
 ): SightingReview {
-  const start: Checkpoint = { courseMeters: 0, seenAt: startOf(atlas, runner) }
-  if (candidate.seenAt <= start.seenAt) return { kind: 'refused', reason: 'before-start' }
-  if (candidate.seenAt > now) return { kind: 'refused', reason: 'future' }
+  const reason = refusalOf(atlas, runner, candidate.seenAt, now)
+  if (reason) return { kind: 'refused', reason }
 
+  const start: Checkpoint = { courseMeters: 0, seenAt: startOf(atlas, runner) }
   const others = ofRunner(sightings, runner.id)
     .filter(({ id }) => id !== candidate.id)
     .sort(byCourseOrder)
   const replaces = others.find((other) => other.courseMeters === candidate.courseMeters) ?? null
   if (
+    entry === 'tapped' &&
     replaces?.spotId === candidate.spotId &&
     Math.abs(replaces.seenAt - candidate.seenAt) < MINUTE
   ) {

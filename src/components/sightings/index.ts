@@ -1,0 +1,3 @@
+export { SightingBar } from './SightingBar'
+export { SightingSheet, type SightingRequest } from './SightingSheet'
+export { SplitsCard } from './SplitsCard'

@@ -1,0 +1,11 @@
+import type { RunnerPlan } from '@/domain/plan'
+import type { Sighting } from '@/domain/records'
+import type { CoursePlace } from '@/domain/sightingDraft'
+import type { Instant } from '@/domain/time'
+
+export interface FormProps {
+  plan: RunnerPlan
+  /** The one being edited. */
+  sighting: Sighting | undefined
+  onSave: (place: CoursePlace, seenAt: Instant) => void
+}

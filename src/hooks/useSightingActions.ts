@@ -1,0 +1,130 @@
+import { useMemo } from 'react'
+import { atlas } from '@/data/atlas'
+import type { Spot } from '@/domain/atlas'
+import { reversed, withSightingChange, type SightingChange } from '@/domain/edits/sightings'
+import { startOf } from '@/domain/forecast'
+import type { Format } from '@/domain/format'
+import { planRunner } from '@/domain/plan'
+import type { Runner, Sighting } from '@/domain/records'
+import {
+  changeOf,
+  draftOf,
+  reviewDraft,
+  type CoursePlace,
+  type SightingDraft,
+} from '@/domain/sightingDraft'
+import { nextPrompt, type Reply } from '@/domain/sightingPrompts'
+import { confirmationOf, refusalMessage, sightingLabel } from '@/domain/sightingWords'
+import { situationOf } from '@/domain/situation'
+import type { Instant } from '@/domain/time'
+import { confirmByTouch } from '@/services/haptics'
+import { newId } from '@/services/ids'
+import { tick } from '@/stores/clockStore'
+import { currentData, edit } from '@/stores/dataStore'
+import { useDeviceStore } from '@/stores/deviceStore'
+import { ask, dismissToast, toast, useFeedbackStore } from '@/stores/feedbackStore'
+import { useFormat } from './useFormat'
+import { askForSpot, askForStart } from './useSightingFollowUp'
+
+type Outcome = 'saved' | 'repeat' | 'refused' | 'dismissed'
+
+interface SightingActions {
+  /** Records the present instant, however long its questions take to answer. */
+  sawThemAt: (spot: Spot) => void
+  /** Adds a sighting or, given an id, changes that one. Resolves to whether it was saved. */
+  save: (place: CoursePlace, seenAt: Instant, id?: string) => Promise<boolean>
+  remove: (sighting: Sighting) => void
+}
+
+function commit(format: Format, runner: Runner, change: SightingChange): void {
+  edit((data) => withSightingChange(data, change))
+  confirmByTouch()
+  const situation = situationOf(
+    atlas,
+    currentData(),
+    tick(),
+    useDeviceStore.getState().locationStatus,
+  )
+  toast({
+    message: confirmationOf(atlas, format, change, planRunner(atlas, situation, runner)),
+    action: {
+      label: 'Undo',
+      onPress: () => edit((data) => withSightingChange(data, reversed(change))),
+    },
+  })
+}
+
+async function draftAfter(
+  reply: Reply,
+  runner: Runner,
+  draft: SightingDraft,
+): Promise<SightingDraft | null> {
+  if (reply === 'another-spot') {
+    const spot = await askForSpot(draft)
+    // The answers so far were about the wrong spot, so none carries over.
+    return spot && draftOf(runner, spot, draft.sighting, draft.entry)
+  }
+  if (reply === 'custom-start') {
+    const startOverride = await askForStart(draft)
+    return startOverride === null
+      ? null
+      : { ...draft, runner: { ...runner, startOverride }, keepsStart: true }
+  }
+  return reply
+}
+
+/** Reviews the draft afresh after each answer, and saves it once nothing is left to ask. */
+async function record(format: Format, runner: Runner, draft: SightingDraft): Promise<Outcome> {
+  const now = tick()
+  const message = refusalMessage(atlas, format, draft.runner, draft.sighting.seenAt, now)
+  if (message) {
+    const title = now > startOf(atlas, runner) ? 'That race is over' : 'Too early for a sighting'
+    await ask({ title, message, choices: [{ label: 'OK', value: null, tone: 'accent' }] })
+    return 'refused'
+  }
+
+  const review = reviewDraft(atlas, currentData(), draft, now)
+  if (review.kind !== 'allowed') return review.kind
+  const prompt = nextPrompt({ atlas, format, draft }, review)
+  if (!prompt) {
+    commit(format, draft.runner, changeOf(currentData(), runner, draft))
+    return 'saved'
+  }
+  // An earlier Undo would change the very sightings that the question is about.
+  dismissToast()
+  const answered = await draftAfter(await ask(prompt), runner, draft)
+  return answered ? record(format, runner, answered) : 'dismissed'
+}
+
+/** The moment of a tap cannot be had again, so backing out of a question leaves a way back to it. */
+async function recordTap(format: Format, draft: SightingDraft): Promise<void> {
+  const outcome = await record(format, draft.runner, draft)
+  const showing = useFeedbackStore.getState()
+  // After a double tap, the other tap's Undo or question stays in view.
+  if (showing.toast || showing.question) return
+  if (outcome === 'repeat')
+    toast({ message: `The ${sightingLabel(atlas, draft.sighting)} is already saved.` })
+  if (outcome === 'dismissed') {
+    toast({
+      message: `The ${format.clock(draft.sighting.seenAt)} sighting wasn't saved.`,
+      action: { label: 'Review', onPress: () => void recordTap(format, draft) },
+    })
+  }
+}
+
+/** A screen that uses these also renders SightingSheet, which shows their follow-up sheets. */
+export function useSightingActions(runner: Runner): SightingActions {
+  const format = useFormat()
+  return useMemo(
+    () => ({
+      sawThemAt: (spot) =>
+        void recordTap(format, draftOf(runner, spot, { id: newId(), seenAt: tick() }, 'tapped')),
+      save: async (place, seenAt, id = newId()) =>
+        (await record(format, runner, draftOf(runner, place, { id, seenAt }, 'entered'))) ===
+        'saved',
+      remove: (sighting) =>
+        commit(format, runner, { runnerId: runner.id, added: [], removed: [sighting] }),
+    }),
+    [format, runner],
+  )
+}
