@@ -27,7 +27,8 @@ export function exportApp({ platforms, folder, sourceMaps, standIn }: Export): v
     ...platforms.flatMap((platform) => ['--platform', platform]),
     ...['--output-dir', folder],
     ...(sourceMaps ? ['--source-maps'] : []),
-    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
+    // A source map of bytecode leaves out the JSON modules.
+    ...(sourceMaps || !HAS_HERMES_COMPILER ? ['--no-bytecode'] : []),
   ]
   // The setting is always given, so that one left in a shell or an .env file cannot reach a release.
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_ARRIVALS: standIn ? 'standin' : '' }
