@@ -1,8 +1,41 @@
-import type { ReactNode } from 'react'
-import { Screen, ScreenHeader } from '@/components/shared'
-import { useAppNavigation } from '@/navigation/routes'
+import Users from 'lucide-react-native/icons/users'
+import { useState, type ReactNode } from 'react'
+import { RunnerForm } from '@/components/runnerForm/RunnerForm'
+import { Button, EmptyState, Screen, ScreenHeader } from '@/components/shared'
+import { hasRoomForRunner } from '@/domain/edits/runners'
+import { LIST_IS_FULL } from '@/domain/runnerForm'
+import { useRunners } from '@/hooks/usePlan'
+import { useAppNavigation, useParams } from '@/navigation/routes'
+
+const FULL = { title: 'Your list is full', message: LIST_IS_FULL }
+const GONE = { title: 'This runner isn’t on your list', message: 'They may have been deleted.' }
 
 export function RunnerFormScreen(): ReactNode {
   const navigation = useAppNavigation()
-  return <Screen header={<ScreenHeader title="Add runner" onClose={navigation.goBack} />} />
+  const runnerId = useParams<'RunnerForm'>()?.runnerId
+  // The list as it was on opening, so that a later change never takes the form from under a thumb.
+  const [runners] = useState(useRunners())
+  const runner = runners.find(({ id }) => id === runnerId)
+  const title = runnerId ? 'Edit runner' : 'Add runner'
+  const toList = (): void => navigation.popTo('Tabs', { screen: 'Runners' })
+
+  if (runnerId ? !runner : !hasRoomForRunner({ runners })) {
+    return (
+      <Screen header={<ScreenHeader title={title} onClose={navigation.goBack} />}>
+        <EmptyState icon={Users} {...(runnerId ? GONE : FULL)}>
+          <Button label="Back to Runners" onPress={toList} />
+        </EmptyState>
+      </Screen>
+    )
+  }
+  return (
+    <RunnerForm
+      key={runnerId}
+      title={title}
+      runner={runner}
+      onClose={navigation.goBack}
+      onSaved={runner ? navigation.goBack : toList}
+      onDeleted={toList}
+    />
+  )
 }

@@ -1,0 +1,112 @@
+import { useState, type ReactNode } from 'react'
+import { useController } from 'react-hook-form'
+import { AccessibilityInfo, type TextStyle } from 'react-native'
+import {
+  Button,
+  Card,
+  ChoiceGroup,
+  FieldFrame,
+  Input,
+  Notice,
+  Row,
+  Stepper,
+} from '@/components/shared'
+import { space } from '@/constants/theme'
+import { typeScale } from '@/constants/typeScale'
+import { formatDuration } from '@/domain/format'
+import { readGoal } from '@/domain/goalText'
+import { LIMITS } from '@/domain/records'
+import { COMMON_GOALS, roughGoal, steppedGoal } from '@/domain/runnerForm'
+import type { RunnerControl } from '@/hooks/useRunnerForm'
+import { GoalPreview } from './GoalPreview'
+
+const PRESETS = COMMON_GOALS.map((value) => ({ value, label: formatDuration(value) }))
+
+interface GoalFieldProps {
+  control: RunnerControl
+  raceYear: number
+}
+
+/** The goal by typing, steppers or presets, over what it means or why it cannot be read. */
+export function GoalField({ control, raceYear }: GoalFieldProps): ReactNode {
+  const {
+    field: { ref, value: typed, onChange },
+    formState: { isSubmitted },
+  } = useController({ control, name: 'goal' })
+  const [isTyping, setTyping] = useState(false)
+  const reading = readGoal(typed)
+  const rough = roughGoal(typed)
+  // "4:" on the way to "4:05" is no mistake yet.
+  const isWrong = reading.kind !== 'goal' && (isSubmitted || !isTyping)
+
+  function choose(seconds: number): void {
+    onChange(formatDuration(seconds))
+    AccessibilityInfo.announceForAccessibility(`Goal ${formatDuration(seconds)}`)
+  }
+
+  return (
+    <FieldFrame label="Goal time · h:mm">
+      <Card gap="md">
+        <Stepper
+          label="goal by 5 minutes"
+          value={rough}
+          {...LIMITS.goalSeconds}
+          onChange={(moved) => choose(steppedGoal(rough, moved > rough ? 'up' : 'down'))}
+        >
+          <Input
+            ref={ref}
+            variant="hero"
+            aria-label="Goal time"
+            placeholder="h:mm"
+            value={typed}
+            invalid={isWrong}
+            onChangeText={onChange}
+            onFocus={() => setTyping(true)}
+            onBlur={() => setTyping(false)}
+            // The number pads have no colon.
+            keyboardType="numbers-and-punctuation"
+            enterKeyHint="done"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            selectTextOnFocus
+            style={fitted(typed)}
+          />
+        </Stepper>
+        {reading.kind === 'ambiguous' ? (
+          <Row wrap gap="sm">
+            {reading.choices.map((seconds) => (
+              <Button
+                key={seconds}
+                grow
+                compact
+                variant="ink"
+                label={`Use ${formatDuration(seconds)}`}
+                onPress={() => choose(seconds)}
+              />
+            ))}
+          </Row>
+        ) : (
+          <ChoiceGroup
+            label="Common goals"
+            choices={PRESETS}
+            value={reading.kind === 'goal' ? reading.seconds : null}
+            onChange={choose}
+          />
+        )}
+        {reading.kind === 'goal' ? (
+          <GoalPreview control={control} raceYear={raceYear} goalSeconds={reading.seconds} />
+        ) : (
+          <Notice alert={isWrong} variant={isWrong ? 'danger' : 'info'} message={reading.message} />
+        )}
+      </Card>
+    </FieldFrame>
+  )
+}
+
+/** Smaller type for "3:59:59" or "4 hr 5 min", which must fit between the steppers. */
+function fitted({ length }: string): TextStyle {
+  const { hero, display, figure } = typeScale
+  const { fontSize, letterSpacing } = length > 7 ? figure : length > 5 ? display : hero
+  return { fontSize, letterSpacing, minHeight: hero.lineHeight + space.sm }
+}

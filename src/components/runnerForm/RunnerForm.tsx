@@ -1,0 +1,93 @@
+import Trash from 'lucide-react-native/icons/trash'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Button, Column, Screen, ScreenHeader } from '@/components/shared'
+import type { Runner } from '@/domain/records'
+import { useDeleteRunner } from '@/hooks/useDeleteRunner'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useRunnerForm } from '@/hooks/useRunnerForm'
+import { useSaveRunner } from '@/hooks/useSaveRunner'
+import { BibFields } from './BibFields'
+import { GoalField } from './GoalField'
+import { StartFields } from './StartFields'
+import { TextField } from './TextField'
+import { useErrorReveal } from './useErrorReveal'
+
+interface RunnerFormProps {
+  title: string
+  /** Leave it out to add one. */
+  runner?: Runner
+  onClose: () => void
+  onSaved: () => void
+  onDeleted: () => void
+}
+
+export function RunnerForm({
+  title,
+  runner,
+  onClose,
+  onSaved,
+  onDeleted,
+}: RunnerFormProps): ReactNode {
+  const { form, raceYear } = useRunnerForm(runner)
+  const { control, formState, handleSubmit, setFocus } = form
+  const { scrollRef, contentRef, section, reveal } = useErrorReveal(setFocus)
+  const leave = useLeaveGuard(formState.isDirty)
+  const saveRunner = useSaveRunner(runner?.id, raceYear)
+  const deleteRunner = useDeleteRunner()
+
+  const save = handleSubmit(async (details) => {
+    if (await saveRunner(details)) leave(onSaved)
+  }, reveal)
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={<ScreenHeader title={title} onClose={onClose} />}
+      footer={<Button label="Save runner" onPress={() => save()} />}
+    >
+      <Column ref={contentRef} gap="lg">
+        <View ref={section('name')}>
+          <TextField
+            control={control}
+            name="name"
+            label="Name"
+            variant="large"
+            placeholder="Who’s running?"
+            autoFocus={!runner}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        </View>
+        <View ref={section('waveId')}>
+          <StartFields control={control} raceYear={raceYear} />
+        </View>
+        <View ref={section('goal')}>
+          <GoalField control={control} raceYear={raceYear} />
+        </View>
+        <View ref={section('bib')}>
+          <BibFields control={control} />
+        </View>
+        <View ref={section('lookFor')}>
+          <TextField
+            control={control}
+            name="lookFor"
+            label="Look for"
+            optional
+            placeholder="What they’ll wear"
+          />
+        </View>
+        {runner && (
+          <Button
+            variant="danger"
+            icon={Trash}
+            label="Delete runner"
+            onPress={async () => {
+              if (await deleteRunner(runner)) leave(onDeleted)
+            }}
+          />
+        )}
+      </Column>
+    </Screen>
+  )
+}

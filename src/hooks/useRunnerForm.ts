@@ -1,0 +1,34 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema'
+import { useMemo, useState } from 'react'
+import { useForm, type UseFormReturn } from 'react-hook-form'
+import { startHoursFor } from '@/data/startHours'
+import type { Runner } from '@/domain/records'
+import {
+  entriesOf,
+  runnerFormSchema,
+  type RunnerDetails,
+  type RunnerEntries,
+} from '@/domain/runnerForm'
+import { nextRaceYear } from '@/domain/time'
+import { useClockStore } from '@/stores/clockStore'
+import { useFormat } from './useFormat'
+
+type Form = UseFormReturn<RunnerEntries, unknown, RunnerDetails>
+export type RunnerControl = Form['control']
+
+/** The form for a runner, or for a new one in the next race. */
+export function useRunnerForm(runner: Runner | undefined): { form: Form; raceYear: number } {
+  const format = useFormat()
+  const [raceYear] = useState(() => runner?.raceYear ?? nextRaceYear(useClockStore.getState().now))
+  const resolver = useMemo(
+    () => standardSchemaResolver(runnerFormSchema(startHoursFor(raceYear), format)),
+    [raceYear, format],
+  )
+  const form = useForm({
+    resolver,
+    defaultValues: entriesOf(runner),
+    mode: 'onChange',
+    shouldFocusError: false,
+  })
+  return { form, raceYear }
+}

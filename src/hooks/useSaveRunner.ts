@@ -1,0 +1,63 @@
+import { useState } from 'react'
+import { atlas } from '@/data/atlas'
+import { hasRoomForRunner, withRunner } from '@/domain/edits/runners'
+import { withoutSightings } from '@/domain/edits/sightings'
+import { startOf } from '@/domain/forecast'
+import { formatCount, formatList, type Format } from '@/domain/format'
+import type { Runner, Sighting } from '@/domain/records'
+import { LIST_IS_FULL, type RunnerDetails } from '@/domain/runnerForm'
+import { reviewStart } from '@/domain/sightingReview'
+import { newId } from '@/services/ids'
+import { tick } from '@/stores/clockStore'
+import { currentData, edit } from '@/stores/dataStore'
+import { ask, toast } from '@/stores/feedbackStore'
+import { useFormat } from './useFormat'
+
+const KEEP_EDITING = { label: 'Keep editing', value: false }
+
+/** The sightings that the spectator agrees to lose to a new start, or null if they think again. */
+async function confirmStart(runner: Runner, format: Format): Promise<Sighting[] | null> {
+  const { tooEarly, oddPace } = reviewStart(atlas, runner, currentData().sightings)
+  const start = format.clock(startOf(atlas, runner))
+
+  if (tooEarly.length > 0) {
+    const times = formatList(tooEarly.map(({ seenAt }) => format.clock(seenAt)))
+    const agrees = await ask({
+      title: `Remove ${formatCount(tooEarly.length, 'sighting')}?`,
+      message: `With a start at ${start}, ${runner.name} can’t have been seen at ${times}.`,
+      choices: [{ label: 'Remove and save', value: true, tone: 'danger' }, KEEP_EDITING],
+    })
+    if (!agrees) return null
+  }
+  if (oddPace) {
+    const agrees = await ask({
+      title: `Did they start at ${start}?`,
+      message: `That makes the pace to their first sighting ${format.pace(oddPace.pace)}, which is very ${oddPace.verdict}.`,
+      choices: [{ label: 'Save anyway', value: true }, KEEP_EDITING],
+    })
+    if (!agrees) return null
+  }
+  return tooEarly
+}
+
+/** Saves one runner, and tells whether it did. The id is fixed, so saving twice adds them once. */
+export function useSaveRunner(
+  runnerId: string | undefined,
+  raceYear: number,
+): (details: RunnerDetails) => Promise<boolean> {
+  const format = useFormat()
+  const [id] = useState(() => runnerId ?? newId())
+
+  return async (details) => {
+    const before = currentData().runners.find((runner) => runner.id === id)
+    if (!before && !hasRoomForRunner(currentData())) {
+      toast({ message: LIST_IS_FULL })
+      return false
+    }
+    const runner = { ...details, id, raceYear, createdAt: before?.createdAt ?? tick() }
+    const hasNewStart = before && startOf(atlas, before) !== startOf(atlas, runner)
+    const dropped = hasNewStart ? await confirmStart(runner, format) : []
+    if (dropped) edit((data) => withRunner(withoutSightings(data, dropped), runner))
+    return dropped !== null
+  }
+}
