@@ -2,7 +2,7 @@ import type { AreaKind } from '@/domain/map/scene'
 import { palettes, type Scheme } from './theme'
 
 const light = {
-  water: '#C9E0E4',
+  water: '#C3DDE3',
   land: '#EAE6DA',
   park: '#D0E3C4',
   street: '#FFFFFF',
@@ -26,13 +26,13 @@ const light = {
 export type MapColors = typeof light
 
 const dark: MapColors = {
-  water: '#0A1C26',
-  land: '#1C2C28',
-  park: '#1D402F',
-  street: '#344A43',
-  curb: '#15221F',
-  path: '#2C523F',
-  label: '#BAC7C1',
+  water: '#091922',
+  land: '#22342F',
+  park: '#214733',
+  street: '#3A514A',
+  curb: '#1B2A26',
+  path: '#315A44',
+  label: '#C5D1CB',
   course: palettes.dark.accent,
   onCourse: palettes.dark.onAccent,
   ink: palettes.dark.text,

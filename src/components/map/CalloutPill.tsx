@@ -3,11 +3,11 @@ import { Line, Rect } from 'react-native-svg'
 import { lineSwatch } from '@/constants/swatches'
 import type { PlacedCallout } from '@/domain/map/callouts'
 import { BADGE, CALLOUTS, LABEL_FONT_SIZE } from '@/domain/map/metrics'
-import { nearestOn, type Point } from '@/domain/map/shapes'
+import { angleBetween, nearestOn, stepped, type Capsule } from '@/domain/map/shapes'
 import { MapText } from './MapText'
 import { useMapColors } from './useMapColors'
 
-export function CalloutPill({ callout, pin }: { callout: PlacedCallout; pin: Point }): ReactNode {
+export function CalloutPill({ callout, pin }: { callout: PlacedCallout; pin: Capsule }): ReactNode {
   const { ink, paper, paperEdge, course, onCourse } = useMapColors()
   const { shape, text, tone, routes = [] } = callout
   const { fontSize, padding } = CALLOUTS[tone]
@@ -18,14 +18,15 @@ export function CalloutPill({ callout, pin }: { callout: PlacedCallout; pin: Poi
     plain: { fill: paper, edge: paperEdge, words: ink, tail: ink, tailWidth: 1.25 },
     course: { fill: course, edge: course, words: onCourse, tail: course, tailWidth: 3 },
   }[tone]
-  const tail = nearestOn(shape, pin)
+  const tail = nearestOn(shape, pin.from)
+  const tip = stepped(pin.from, pin.radius - 1, angleBetween(pin.from, tail))
   const badgesStart = from.x - radius + padding
   const textMiddle = (from.x + to.x + routes.length * BADGE.step) / 2
   return (
     <>
       <Line
-        x1={pin.x}
-        y1={pin.y}
+        x1={tip.x}
+        y1={tip.y}
         x2={tail.x}
         y2={tail.y}
         stroke={paint.tail}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react'
+import { memo, type ComponentType, type ReactNode } from 'react'
 import Svg, { Path } from 'react-native-svg'
 import { baseMapFor } from '@/data/baseMap'
 import { placeLabels } from '@/domain/map/labels'
@@ -18,6 +18,8 @@ export interface DrawingProps {
   scene: Scene
   projection: Projection
 }
+
+export type MapCanvas = ComponentType<DrawingProps>
 
 /** All that stands still on a drawn map. It is laid out again only for a new scene, width or theme. */
 export const Drawing = memo(function Drawing({ scene, projection }: DrawingProps): ReactNode {

@@ -20,7 +20,7 @@ export function Labels({ labels }: { labels: readonly Label[] }): ReactNode {
     </MapText>
   )
   return (
-    <G fill={colors.label} strokeWidth={3} strokeLinejoin="round">
+    <G fill={colors.label} strokeWidth={4} strokeLinejoin="round">
       {labels.map((label) => name(label, label.isOnStreet ? colors.street : colors.land))}
       {labels.map((label) => name(label))}
     </G>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { Circle, Path } from 'react-native-svg'
 import type { PlacedPin } from '@/domain/map/marks'
 import { PIN_RADII } from '@/domain/map/metrics'
+import { disc } from '@/domain/map/shapes'
 import { CalloutPill } from './CalloutPill'
 import { MapText } from './MapText'
 import { useMapColors } from './useMapColors'
@@ -47,7 +48,9 @@ function PinHead({ pin: { kind, center, text } }: { pin: PlacedPin }): ReactNode
 export function MapPin({ pin }: { pin: PlacedPin }): ReactNode {
   return (
     <>
-      {pin.callout && <CalloutPill callout={pin.callout} pin={pin.center} />}
+      {pin.callout && (
+        <CalloutPill callout={pin.callout} pin={disc(pin.center, PIN_RADII[pin.kind])} />
+      )}
       <PinHead pin={pin} />
     </>
   )

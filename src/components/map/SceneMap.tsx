@@ -1,10 +1,10 @@
-import type { ComponentType, ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '@/components/shared'
 import { space } from '@/constants/theme'
 import type { Projection } from '@/domain/map/projection'
 import type { Scene } from '@/domain/map/scene'
-import { Drawing, type DrawingProps } from './Drawing'
+import { Drawing, type MapCanvas } from './Drawing'
 import { Legend } from './Legend'
 import { MapFrame } from './MapFrame'
 
@@ -16,7 +16,7 @@ const CREDIT = ['© OpenStreetMap contributors ·', 'NYC Open Data ·', 'U.S. Ce
 interface SceneMapProps {
   scene: Scene
   /** What paints the scene. By default it is drawn from bundled data, which needs no network. */
-  Canvas?: ComponentType<DrawingProps>
+  Canvas?: MapCanvas
   /** What moves over the map, kept apart so that the map is not drawn again. */
   overlay?: { description: string; draw: (projection: Projection) => ReactNode }
 }
@@ -36,7 +36,7 @@ export function SceneMap({ scene, Canvas = Drawing, overlay }: SceneMapProps): R
       </MapFrame>
       <Legend entries={scene.legend} />
       <Text variant="caption" tone="quiet" style={styles.credit}>
-        {CREDIT}
+        {scene.note ? `${scene.note}\n${CREDIT}` : CREDIT}
       </Text>
     </View>
   )

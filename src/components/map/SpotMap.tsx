@@ -3,7 +3,7 @@ import { sceneOfSpot } from '@/data/scenes'
 import type { Spot } from '@/domain/atlas'
 import type { BibColor } from '@/domain/records'
 import { SceneMap } from './SceneMap'
-import { SpotCanvas } from './SpotCanvas'
+import { useSpotCanvas } from './useSpotCanvas'
 
 interface SpotMapProps {
   spot: Spot
@@ -14,5 +14,5 @@ interface SpotMapProps {
 /** Where to stand at a spot, which way runners come, and the walk from the station. */
 export function SpotMap({ spot, raceYear, bibColor }: SpotMapProps): ReactNode {
   const scene = useMemo(() => sceneOfSpot(spot, raceYear, bibColor), [spot, raceYear, bibColor])
-  return <SceneMap scene={scene} Canvas={SpotCanvas} />
+  return <SceneMap scene={scene} Canvas={useSpotCanvas()} />
 }

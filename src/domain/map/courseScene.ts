@@ -11,7 +11,7 @@ const SIDEWAYS_DEG = -64
 const BRONX = { lat: 40.814, lng: -73.902 }
 
 const BOROUGHS: readonly PlaceName[] = [
-  { text: 'Brooklyn', at: { lat: 40.636, lng: -73.972 } },
+  { text: 'Brooklyn', at: { lat: 40.632, lng: -73.957 } },
   { text: 'Queens', at: { lat: 40.74, lng: -73.905 } },
   { text: 'Manhattan', at: { lat: 40.733, lng: -73.992 } },
   { text: 'Bronx', at: BRONX },

@@ -65,7 +65,7 @@ export function finishScene(area: FinishArea, course: CoursePath): Scene {
     description: area.description,
     framing: {
       upDeg: MANHATTAN_GRID_DEG,
-      focus: areas.flatMap(({ outline }) => outline),
+      focus: [...areas.flatMap(({ outline }) => outline), ...area.places.map(({ at }) => at)],
       margin: { x: 24, y: 30 },
       heights: [496, 540],
     },
@@ -94,6 +94,7 @@ export function finishScene(area: FinishArea, course: CoursePath): Scene {
     ],
     places: area.places,
     streetNames: area.streetNames,
+    note: `The ${area.year} layout. Outlines are approximate.`,
     legend: [
       { line: 'distantCourse', text: 'Course' },
       { line: 'walkOff', text: 'Walk-off' },

@@ -77,6 +77,8 @@ export interface Scene {
   /** The streets to name and near where. Without it, those along the walk are named. */
   streetNames?: readonly PlaceName[]
   legend?: readonly LegendEntry[]
+  /** Small print, shown above the credit. */
+  note?: string
 }
 
 export type StreetKind = 'path' | 'street' | 'avenue'

@@ -62,8 +62,8 @@ function withFinish(scene: Scene, { course, finishArea }: SpotFacts): Scene {
     framing: {
       ...scene.framing,
       upDeg: MANHATTAN_GRID_DEG,
-      margin: { x: 36, y: 30 },
-      heights: [330, 380],
+      margin: { x: 36, y: 38 },
+      heights: [336, 380],
     },
     areas: viewingAreas(finishArea, course),
     pins: [...scene.pins, finishPin(course, -90)],
