@@ -19,7 +19,7 @@ export function sightingLabel(atlas: Atlas, sighting: Sighting): string {
 export function elapsedInWords(milliseconds: number): string {
   const seconds = Math.round(milliseconds / SECOND)
   const minutes = formatMinutes(Math.floor(seconds / 60))
-  return seconds % 60 === 0 ? minutes : `${minutes} ${seconds % 60} s`
+  return seconds % 60 === 0 ? minutes : `${minutes.replace(/h$/, 'h 0 min')} ${seconds % 60} s`
 }
 
 /** Why a time cannot be a sighting. Gives nothing for one that can. */

@@ -26,7 +26,7 @@ const CLOCK = new RegExp(
 )
 const ENDS_IN_PERIOD = new RegExp(`\\d ?${PERIOD}${ZONE}$`)
 const MINUTES_FIRST =
-  /^(?:(\d\d?)|(\d{1,3}) ?(?:[:;'’′]|m|mins?|minutes?)? ?(\d\d) ?(?:["”]|s|secs?|seconds?)?)$/
+  /^(?:(\d\d?)|(\d{1,3}) ?(?:[:;'’′]|m|mins?|minutes?)? ?([0-5]\d) ?(?:["”]|s|secs?|seconds?)?)$/
 
 const PROBLEMS: Record<TimeKind, { empty: string; unread: string }> = {
   elapsed: {
