@@ -3,19 +3,19 @@ import type { SpotGuide } from '@/domain/atlas'
 /** By spot id. Compass words follow the local street grid, as New Yorkers use them. */
 export const SPOT_GUIDES: Record<string, SpotGuide> = {
   'bay-ridge': {
-    exit: 'Exit at Bay Ridge Avenue, not 68th Street.',
+    exit: 'Bay Ridge Avenue, not 68th Street.',
     walkSteps: [],
     tips: [
       'The pink start joins Fourth Avenue a few blocks before this corner, so all three starts come past.',
     ],
   },
   'sunset-park': {
-    exit: 'Exit at 36th Street.',
+    exit: '36th Street.',
     walkSteps: [],
     tips: ['The D, N and R all run from here to Atlantic Avenue, the next spot.'],
   },
   atlantic: {
-    exit: 'Exit at Fourth Avenue and Pacific Street, at the D, N and R end of the station.',
+    exit: 'Fourth Avenue and Pacific Street, at the D, N and R end of the station.',
     walkSteps: [],
     tips: [
       'The elevator at this exit comes up on the blue and pink side.',
@@ -23,7 +23,7 @@ export const SPOT_GUIDES: Record<string, SpotGuide> = {
     ],
   },
   'clinton-hill': {
-    exit: 'Exit at Clinton Avenue. Take the stairs on the south side of Lafayette Avenue.',
+    exit: 'Clinton Avenue. Take the stairs on the south side of Lafayette Avenue.',
     walkSteps: [],
     tips: [
       'All three starts share one roadway from here to the finish.',
@@ -31,7 +31,7 @@ export const SPOT_GUIDES: Record<string, SpotGuide> = {
     ],
   },
   williamsburg: {
-    exit: 'Exit at Bedford Avenue and North 7th Street.',
+    exit: 'Bedford Avenue and North 7th Street.',
     walkSteps: [],
     tips: [
       'If the exit is crowded, leave at Driggs Avenue and walk one block west on North 7th Street.',
@@ -39,7 +39,7 @@ export const SPOT_GUIDES: Record<string, SpotGuide> = {
     ],
   },
   'long-island-city': {
-    exit: 'From the E platform, exit at 21st Street. Take the stairs on the south side of 44th Drive.',
+    exit: '21st Street, from the E platform. Take the stairs on the south side of 44th Drive.',
     walkSteps: [],
     tips: [
       'This is the last spot before the Queensboro Bridge, which is closed to spectators.',
@@ -47,7 +47,7 @@ export const SPOT_GUIDES: Record<string, SpotGuide> = {
     ],
   },
   'first-ave-72': {
-    exit: 'Exit at Second Avenue and East 72nd Street, not 69th Street.',
+    exit: 'Second Avenue and East 72nd Street, not 69th Street.',
     walkSteps: [{ title: 'Walk one long block east', detail: 'East 72nd Street to First Avenue.' }],
     tips: [
       'This stretch draws some of the biggest crowds, so allow time to reach the barrier.',
@@ -55,7 +55,7 @@ export const SPOT_GUIDES: Record<string, SpotGuide> = {
     ],
   },
   'east-harlem': {
-    exit: 'Exit at Lexington Avenue and East 110th Street.',
+    exit: 'Lexington Avenue and East 110th Street.',
     walkSteps: [
       {
         title: 'Walk three long blocks east',
@@ -67,7 +67,7 @@ export const SPOT_GUIDES: Record<string, SpotGuide> = {
     ],
   },
   'mott-haven': {
-    exit: 'Exit at Alexander Avenue. Take the stairs on the south side of East 138th Street, then go a few steps east to the corner.',
+    exit: 'Alexander Avenue. Take the stairs on the south side of East 138th Street, then go a few steps east to the corner.',
     walkSteps: [],
     tips: [
       'Since 2026, runners go straight here, up to East 141st Street. Older maps show a left turn.',
@@ -75,7 +75,7 @@ export const SPOT_GUIDES: Record<string, SpotGuide> = {
     ],
   },
   harlem: {
-    exit: 'Exit at Lexington Avenue and East 125th Street.',
+    exit: 'Lexington Avenue and East 125th Street.',
     walkSteps: [
       {
         title: 'Walk three blocks west',
@@ -88,7 +88,7 @@ export const SPOT_GUIDES: Record<string, SpotGuide> = {
     ],
   },
   'fifth-ave-96': {
-    exit: 'Exit at Lexington Avenue and East 96th Street.',
+    exit: 'Lexington Avenue and East 96th Street.',
     walkSteps: [
       {
         title: 'Walk three blocks west',
@@ -102,7 +102,7 @@ export const SPOT_GUIDES: Record<string, SpotGuide> = {
     ],
   },
   finish: {
-    exit: 'Exit at Broadway and West 60th Street, on the north side of Columbus Circle.',
+    exit: 'Broadway and West 60th Street, on the north side of Columbus Circle.',
     walkSteps: [
       {
         title: 'Walk three blocks north',

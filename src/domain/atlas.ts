@@ -15,7 +15,7 @@ export interface Instruction {
 
 /** What a visitor is told about a spot. None of it names a side that the bib's color decides. */
 export interface SpotGuide {
-  /** From the platform to the street. */
+  /** The way up to the street. Reads after "Exit at". */
   exit: string
   /** From there on. Empty where the course is at the top of the stairs. */
   walkSteps: readonly Instruction[]

@@ -48,10 +48,6 @@ function signsTo(from: Station, to: Station, routes: readonly string[]): string 
   return `the signs to the ${formatList(routes, 'or')}${renamed}.`
 }
 
-function walkBetween(from: Station, to: Station): Walk {
-  return { from, to, name: `${to.name} station`, land: from.borough }
-}
-
 function changeSteps(from: Station, to: Station, leg: RideLeg, walk: WalkStep): Step[] {
   const title = `Change at ${from.name}`
   if (from.complexId === to.complexId) {
@@ -59,7 +55,10 @@ function changeSteps(from: Station, to: Station, leg: RideLeg, walk: WalkStep): 
     return [{ kind: 'change', title, detail }]
   }
   const detail = 'This change is by the street. Tap in again with the same card or phone.'
-  return [{ kind: 'change', title, detail }, walk(walkBetween(from, to))]
+  return [
+    { kind: 'change', title, detail },
+    walk({ from, to, name: `${to.name} station`, land: from.borough }),
+  ]
 }
 
 function walkToStation({ point, land, spot }: Origin, station: Station, walk: WalkStep): Step {
@@ -69,17 +68,15 @@ function walkToStation({ point, land, spot }: Origin, station: Station, walk: Wa
 
 /** From the origin to the platform of the first train. */
 function boardingSteps(origin: Origin, boarding: Station, leg: RideLeg, walk: WalkStep): Step[] {
-  const { station, place } = origin
-  const isIndoors = station.complexId === boarding.complexId
-  const detail = `Follow ${signsTo(station, boarding, leg.routes)}`
-  if (place.kind === 'station') {
-    return isIndoors
-      ? [{ kind: 'enter', title: `Start at ${station.name}`, detail }]
-      : [walk(walkBetween(station, boarding))]
+  const { station, place, spot } = origin
+  const entered = station.complexId === boarding.complexId ? station : boarding
+  const signs = `Follow ${signsTo(entered, boarding, leg.routes)}`
+  const isAtTheStairs = place.kind === 'station' || spot?.walkSteps.length === 0
+  if (isAtTheStairs && entered === station) {
+    return [{ kind: 'enter', title: `Start at ${station.name} station`, detail: signs }]
   }
-  return isIndoors && station.name !== boarding.name
-    ? [walkToStation(origin, station, walk), { kind: 'enter', title: 'Go in', detail }]
-    : [walkToStation(origin, isIndoors ? station : boarding, walk)]
+  const step = walkToStation(origin, entered, walk)
+  return [{ ...step, detail: `${step.detail} ${signs}` }]
 }
 
 function curbSteps(spot: Spot, bibColor: BibColor | null): Step[] {
@@ -89,22 +86,25 @@ function curbSteps(spot: Spot, bibColor: BibColor | null): Step[] {
   return [{ kind: 'screening', title: 'Go through security', detail }, stand]
 }
 
-function stepsFromPlatform(
-  spot: Spot,
-  bibColor: BibColor | null,
-  title: string,
-  passage = '',
-): Step[] {
+function stepsFromExit(spot: Spot, bibColor: BibColor | null, title: string, lead: string): Step[] {
   return [
-    { kind: 'exit', title, detail: `${passage} ${exitWords(spot, bibColor)}`.trim() },
+    { kind: 'exit', title, detail: `${lead} ${exitWords(spot, bibColor)}` },
     ...spot.walkSteps.map((step): Step => ({ kind: 'walk', ...step })),
     ...curbSteps(spot, bibColor),
   ]
 }
 
-/** The way from a spot's own station, which needs no origin. */
-export function stepsFromStation(station: Station, spot: Spot, bibColor: BibColor | null): Step[] {
-  return stepsFromPlatform(spot, bibColor, `From ${station.name} station`)
+/** The way from the spot's own station, or from another `platform` of it. It needs no origin. */
+export function stepsFromStation(
+  station: Station,
+  spot: Spot,
+  bibColor: BibColor | null,
+  platform = station,
+  title = `From ${platform.name} station`,
+): Step[] {
+  const passage =
+    platform.name === station.name ? '' : `Follow ${signsTo(platform, station, station.routes)} `
+  return stepsFromExit(spot, bibColor, title, `${passage}Exit at`)
 }
 
 /** Every step from a move's origin to the curb. */
@@ -120,9 +120,10 @@ export function stepsOf(
   const walk: WalkStep = (way) => ({ kind: 'walk', ...walkWords(way, course, format) })
   const stationOf = (id: string): Station => present(subway.station(id), `station ${id}`)
   const goal = stationOf(spot.stationId)
-  const isPicked = origin.place.kind === 'station'
+  const legs = legsOf(move, subway.rideLegs)
 
-  if (isPicked && origin.station.id === goal.id) return stepsFromStation(goal, spot, bibColor)
+  const isInStation = origin.place.kind === 'station' && origin.station.complexId === goal.complexId
+  if (isInStation) return stepsFromStation(goal, spot, bibColor, origin.station)
   if (trip.kind === 'none') return curbSteps(spot, bibColor)
   if (trip.kind === 'walk') {
     const from = origin.spot ? standPoint(origin.spot, bibColor) : origin.point
@@ -130,9 +131,16 @@ export function stepsOf(
     const name = spot.gate ?? spot.corner
     return [walk({ from, to, name, land: origin.land }), ...curbSteps(spot, bibColor)]
   }
+  if (legs.length === 0) {
+    // Where the station lies under the course, its passages lead to the right side.
+    const lead = spot.walkSteps.length > 0 ? 'Go on from the stairs at' : 'Go through, and exit at'
+    return [
+      walkToStation(origin, goal, walk),
+      ...stepsFromExit(spot, bibColor, 'No train needed', lead),
+    ]
+  }
 
-  const legs = legsOf(move, subway.rideLegs)
-  const steps = legs.length > 0 || isPicked ? [] : [walkToStation(origin, origin.station, walk)]
+  const steps: Step[] = []
   let reached = origin.station
   for (const leg of legs) {
     const boarding = stationOf(leg.fromStationId)
@@ -143,8 +151,8 @@ export function stepsOf(
     steps.push(...toPlatform, rideStep(leg))
     reached = stationOf(leg.toStationId)
   }
-  const title =
-    legs.length > 0 ? `Get off at ${reached.name}` : `No train needed from ${reached.name}`
-  const passage = reached.name === goal.name ? '' : `Follow ${signsTo(reached, goal, goal.routes)}`
-  return [...steps, ...stepsFromPlatform(spot, bibColor, title, passage)]
+  return [
+    ...steps,
+    ...stepsFromStation(goal, spot, bibColor, reached, `Get off at ${reached.name}`),
+  ]
 }

@@ -35,7 +35,7 @@ export function standingPlace(spot: Spot): string {
   return spot.gate ? 'The standing area before the finish line' : spot.corner
 }
 
-/** The way out of the spot's station, up the stairs on the side where one stands. */
+/** Reads after "Exit at", and leads up the stairs on the side where one stands. */
 export function exitWords(spot: Spot, bibColor: BibColor | null): string {
   if (!spot.orangeStandSide) return spot.exit
   const side = standingSide(spot, bibColor)

@@ -1,8 +1,91 @@
-import type { ReactNode } from 'react'
-import { Screen, ScreenHeader } from '@/components/shared'
-import { useAppNavigation } from '@/navigation/routes'
+import MapPinOff from 'lucide-react-native/icons/map-pin-off'
+import Share from 'lucide-react-native/icons/share'
+import { useDeferredValue, type ReactNode } from 'react'
+import { SpotMap } from '@/components/map'
+import { Button, Card, EmptyState, IconButton, Screen, ScreenHeader } from '@/components/shared'
+import {
+  GettingThere,
+  SpotActions,
+  SpotButtons,
+  SpotTimes,
+  StationCard,
+  Tips,
+} from '@/components/spot'
+import { stationById } from '@/data/stations'
+import type { RunnerPlan } from '@/domain/plan'
+import { runnerNote } from '@/domain/runnerNote'
+import type { SpotPlan } from '@/domain/spotPlan'
+import { useFormat } from '@/hooks/useFormat'
+import { useOutside } from '@/hooks/useOutside'
+import { usePlan } from '@/hooks/usePlan'
+import { useAppNavigation, useParams } from '@/navigation/routes'
+import { present } from '@/utils/lists'
 
 export function SpotScreen(): ReactNode {
+  const { runnerId, spotId } = useParams<'Spot'>()
+  const plan = usePlan(runnerId)
+  if (!plan) return <NotFound what="runner" />
+  // A trip under way keeps the steps that it set off with.
+  const underWay = plan.hero.kind === 'on-the-way' ? [plan.hero.target] : []
+  const spotPlan = [...underWay, ...plan.spots].find(({ spot }) => spot.id === spotId)
+  return spotPlan ? (
+    <SpotDetail key={spotId} plan={plan} spotPlan={spotPlan} />
+  ) : (
+    <NotFound what="spot" />
+  )
+}
+
+function SpotDetail({ plan, spotPlan }: { plan: RunnerPlan; spotPlan: SpotPlan }): ReactNode {
   const navigation = useAppNavigation()
-  return <Screen header={<ScreenHeader title="Spot" onBack={navigation.goBack} />} />
+  const format = useFormat()
+  const { share } = useOutside()
+  const hasPainted = useDeferredValue(true, false)
+  const { runner } = plan
+  const { spot } = spotPlan
+  const station = present(stationById(spot.stationId), `station of ${spot.id}`)
+  const tellRunner = (): void => share(runnerNote([spot], runner.bibColor, format))
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={spot.name}
+          subtitle={`Spot ${spot.order} of ${plan.spots.length} · ${format.courseMark(spot.courseMeters)} · ${spot.borough}`}
+          onBack={navigation.goBack}
+          actions={<IconButton icon={Share} label="Share this spot" onPress={tellRunner} />}
+        />
+      }
+      footer={<SpotButtons runner={runner} spot={spot} station={station} />}
+    >
+      <Card flush>
+        <SpotMap spot={spot} raceYear={runner.raceYear} bibColor={runner.bibColor} />
+        <SpotTimes spotPlan={spotPlan} runnerName={runner.name} now={plan.now} />
+      </Card>
+      {hasPainted && (
+        <>
+          <GettingThere spotPlan={spotPlan} station={station} bibColor={runner.bibColor} />
+          <SpotActions plan={plan} spotPlan={spotPlan} onTell={tellRunner} />
+          <StationCard station={station} />
+          <Tips spot={spot} bibColor={runner.bibColor} />
+        </>
+      )}
+    </Screen>
+  )
+}
+
+function NotFound({ what }: { what: 'runner' | 'spot' }): ReactNode {
+  const navigation = useAppNavigation()
+  return (
+    <Screen header={<ScreenHeader title="Spot" onBack={navigation.goBack} />}>
+      <EmptyState
+        icon={MapPinOff}
+        title={`We can’t find that ${what}`}
+        message="The link may be old, or from another phone. Pick a runner to see their spots."
+      >
+        <Button
+          label="Back to Runners"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Runners' })}
+        />
+      </EmptyState>
+    </Screen>
+  )
 }

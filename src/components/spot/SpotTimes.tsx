@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { Badge, Column, Divider, Metric, Row, Text, type Surface } from '@/components/shared'
+import { space } from '@/constants/theme'
+import { formatDate, formatMinutes, type Format } from '@/domain/format'
+import type { SpotPlan } from '@/domain/spotPlan'
+import { isSameDay, type Instant } from '@/domain/time'
+import { useFormat, useIsAwayFromNewYork } from '@/hooks/useFormat'
+
+interface SpotTimesProps {
+  spotPlan: SpotPlan
+  runnerName: string
+  now: Instant
+}
+
+function badgeOf(spotPlan: SpotPlan): { label: string; variant: Surface } | null {
+  const { state, presence, missed, mayBeLate } = spotPlan
+  switch (state) {
+    case 'seen':
+      return { label: 'Seen', variant: 'accent' }
+    case 'passed':
+      return { label: missed ? 'Missed' : 'Passed', variant: 'quiet' }
+    case 'too late':
+      return { label: 'Too late', variant: 'warning' }
+    case 'ahead':
+      return null
+    case 'reachable':
+      if (mayBeLate) return { label: 'May be running late', variant: 'warning' }
+      if (!presence) return { label: 'Reachable', variant: 'tint' }
+      return { label: presence === 'here' ? 'You are here' : 'On your way', variant: 'tint' }
+  }
+}
+
+function leaving(
+  { state, journey, presence }: SpotPlan,
+  format: Format,
+): { label: string; value: string } | null {
+  if (!journey || state === 'passed' || presence === 'here') return null
+  if (presence === 'heading' || journey.trip.kind === 'none') {
+    return { label: 'Be there by', value: format.clock(journey.beThereBy) }
+  }
+  const label = state === 'too late' ? 'Had to leave by' : 'Leave by'
+  return { label, value: format.clock(journey.leaveBy) }
+}
+
+/** When the runner passes, when to leave, and how long the walk from the train is. */
+export function SpotTimes({ spotPlan, runnerName, now }: SpotTimesProps): ReactNode {
+  const format = useFormat()
+  const isAway = useIsAwayFromNewYork()
+  const { spot, state, sighting, passing } = spotPlan
+  const badge = badgeOf(spotPlan)
+  const leave = leaving(spotPlan, format)
+
+  let lead = `${runnerName} is past this spot`
+  if (sighting) lead = `You saw ${runnerName}`
+  else if (passing) lead = `${runnerName} ${state === 'passed' ? 'was due' : 'passes'}`
+  const time = sighting ? format.clock(sighting.seenAt) : passing && format.range(passing)
+  const notes = [
+    passing && state !== 'passed' && `Keep watching until ${format.watchEnd(passing)}`,
+    passing && !isSameDay(passing.earliest, now) && formatDate(passing.earliest),
+    time && isAway && 'New York time',
+  ].filter(Boolean)
+
+  return (
+    <Column gap="md" style={styles.body}>
+      <Column>
+        <Row justify="between" gap="xs" wrap>
+          <Text variant="control" tone="accent">
+            {lead}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </Row>
+        {!!time && <Text variant="figure">{time}</Text>}
+        {notes.length > 0 && (
+          <Text variant="caption" tone="quiet">
+            {notes.join(' · ')}
+          </Text>
+        )}
+      </Column>
+      <Divider />
+      <Row justify="between" align="start" gap="md" wrap>
+        {leave && <Metric {...leave} tone={state === 'too late' ? 'warning' : 'text'} />}
+        <Metric
+          label={spot.gate ? 'Walk and security' : 'Walk from train'}
+          value={`${formatMinutes(spot.walkMinutes)} · ${format.length(spot.walkMeters)}`}
+        />
+      </Row>
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({ body: { padding: space.lg, paddingTop: space.xs } })

@@ -1,0 +1,6 @@
+export { GettingThere } from './GettingThere'
+export { SpotActions } from './SpotActions'
+export { SpotButtons } from './SpotButtons'
+export { SpotTimes } from './SpotTimes'
+export { StationCard } from './StationCard'
+export { Tips } from './Tips'
