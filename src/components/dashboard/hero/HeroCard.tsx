@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react'
+import { OriginQuestion } from '@/components/origin/OriginQuestion'
+import { Card, Text } from '@/components/shared'
+import { startScheduleFor } from '@/data/starts'
+import type { Hero } from '@/domain/hero'
+import { useColors } from '@/hooks/useColors'
+import { useIsAwayFromNewYork } from '@/hooks/useFormat'
+import { AtSpot } from './AtSpot'
+import { FinishArea } from './FinishArea'
+import { Finished } from './Finished'
+import { Leave } from './Leave'
+import { OnTheWay } from './OnTheWay'
+import type { HeroProps } from './types'
+
+type HeroCardProps = Omit<HeroProps<Hero['kind']>, 'hero'>
+
+/** The one thing to do now for a runner. */
+export function HeroCard({ plan, actions }: HeroCardProps): ReactNode {
+  const { warning } = useColors()
+  const isAway = useIsAwayFromNewYork()
+  const { hero, runner, progress, now } = plan
+  const { year } = startScheduleFor(runner.raceYear)
+  const isStartUnconfirmed =
+    year !== runner.raceYear && runner.startOverride === null && now < progress.start
+  const notes = [
+    isAway && 'All times are New York time.',
+    isStartUnconfirmed && `Wave times are from ${year}, not yet confirmed for ${runner.raceYear}.`,
+  ].filter(Boolean)
+  return (
+    <Card gap="md" style={hero.kind === 'leave' && hero.urgent && { borderColor: warning }}>
+      <HeroBody plan={plan} actions={actions} />
+      {notes.length > 0 && (
+        <Text variant="caption" tone="quiet">
+          {notes.join(' ')}
+        </Text>
+      )}
+    </Card>
+  )
+}
+
+function HeroBody(props: HeroCardProps): ReactElement {
+  const { hero } = props.plan
+  switch (hero.kind) {
+    case 'finished':
+      return <Finished {...props} />
+    case 'no-origin':
+      return <OriginQuestion reason={hero.reason} onSearch={props.actions.changeOrigin} />
+    case 'on-the-way':
+      return <OnTheWay {...props} hero={hero} />
+    case 'at-spot':
+      return <AtSpot {...props} hero={hero} />
+    case 'leave':
+      return <Leave {...props} hero={hero} />
+    case 'finish-area':
+      return <FinishArea {...props} hero={hero} />
+  }
+}

@@ -1,0 +1,8 @@
+import type { OwnLineComponent } from './types'
+
+export const OwnLine: OwnLineComponent = ({ children }) => (
+  <>
+    {'\n'}
+    {children}
+  </>
+)

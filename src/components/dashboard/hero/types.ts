@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react'
+import type { Spot } from '@/domain/atlas'
+import type { Hero } from '@/domain/hero'
+import type { Move } from '@/domain/journey'
+import type { RunnerPlan } from '@/domain/plan'
+
+/** The ways from the card to another screen or a sheet. */
+export interface HeroLinks {
+  openSpot: (spot: Spot) => void
+  openFinishGuide: () => void
+  changeOrigin: () => void
+}
+
+/** The taps that turn the card into another. */
+export interface HeroAnswers {
+  setOff: (move: Move) => void
+  cancelTrip: () => void
+  arriveAt: (spot: Spot) => void
+  sawThemAt: (spot: Spot) => void
+  missedThemAt: (spot: Spot) => void
+}
+
+export interface HeroProps<Kind extends Hero['kind']> {
+  plan: RunnerPlan
+  hero: Extract<Hero, { kind: Kind }>
+  actions: HeroLinks & HeroAnswers
+}
+
+/** Starts a new line inside a Text, without ending its phrase. */
+export type OwnLineComponent = (props: { children: ReactNode }) => ReactNode
