@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react'
-import { Screen, ScreenHeader } from '@/components/shared'
+import { Guide } from '@/components/guide/Guide'
+import { Screen } from '@/components/shared'
+import { useParams } from '@/navigation/routes'
 
 export function RaceInfoScreen(): ReactNode {
-  return <Screen header={<ScreenHeader large title="Race info" />} />
+  return (
+    <Screen scroll={false}>
+      <Guide link={useParams<'RaceInfo'>()} />
+    </Screen>
+  )
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Column, NumberDot, Row, Text } from '@/components/shared'
 import { BIB_PARTS } from '@/data/guide/bib'
-import { BibPicture, type BibDetails } from './BibPicture'
+import { BibPicture, type BibDetails } from './drawings/BibPicture'
 
 /** A labeled bib and its key, with whatever is known of the runner's own filled in. */
 export function BibDrawing(details: BibDetails): ReactNode {

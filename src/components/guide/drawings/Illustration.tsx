@@ -9,6 +9,8 @@ interface IllustrationProps {
   description: string
   width: number
   height: number
+  /** Fills the card behind the drawing, however wide the card is. */
+  ground?: string
   children: ReactNode
 }
 
@@ -17,19 +19,17 @@ export function Illustration({
   description,
   width,
   height,
+  ground,
   children,
 }: IllustrationProps): ReactNode {
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={description}
-      style={[styles.frame, { maxWidth: width * LARGEST_SCALE }]}
-    >
-      <View style={{ aspectRatio: width / height }}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-          {children}
-        </Svg>
+    <View accessible role="img" aria-label={description} style={{ backgroundColor: ground }}>
+      <View style={[styles.frame, { maxWidth: width * LARGEST_SCALE }]}>
+        <View style={{ aspectRatio: width / height }}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+            {children}
+          </Svg>
+        </View>
       </View>
     </View>
   )

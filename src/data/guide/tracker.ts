@@ -1,0 +1,19 @@
+import type { Fact } from './types'
+
+export const TRACKER_FACTS: readonly Fact[] = [
+  {
+    symbol: 'phone',
+    title: 'Search by name or bib',
+    text: 'New York Road Runners has its own tracker and app. Both need a signal.',
+  },
+  {
+    symbol: 'walk',
+    title: 'It updates at timing mats',
+    text: 'The start, each mile from 3, every 5 km, halfway, mile 25.2 and the finish.',
+  },
+  {
+    symbol: 'clock',
+    title: 'Their time begins at the start line',
+    text: 'Clocks beside the course count from wave 1.',
+  },
+]

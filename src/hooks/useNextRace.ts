@@ -1,0 +1,19 @@
+import { useMemo } from 'react'
+import { useShallow } from 'zustand/react/shallow'
+import { atlas } from '@/data/atlas'
+import { entrantsOf, type Entrant } from '@/domain/entrants'
+import { raceCountdown, type RaceCountdown } from '@/domain/raceCountdown'
+import { useClockStore } from '@/stores/clockStore'
+import { useData } from '@/stores/dataStore'
+
+/** Changes by the day, so the minute's tick draws nothing again. */
+export function useNextRace(): RaceCountdown {
+  return useClockStore(useShallow(({ now }) => raceCountdown(now)))
+}
+
+/** The user's runners in the next race. Those of a past race stay in theirs. */
+export function useEntrants(): readonly Entrant[] {
+  const { raceYear } = useNextRace()
+  const data = useData(useShallow(({ runners, sightings }) => ({ runners, sightings })))
+  return useMemo(() => entrantsOf(atlas, data, raceYear), [data, raceYear])
+}
