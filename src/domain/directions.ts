@@ -38,7 +38,7 @@ export function firstTrain(move: Move, rideLegs: RideLegs): string | null {
 }
 
 function rideStep(leg: RideLeg): Step {
-  const detail = `Its sign says ${formatList(leg.destinations, 'or')}. Ride ${formatCount(leg.stops, 'stop')}.`
+  const detail = `Ride ${formatCount(leg.stops, 'stop')}. Its sign says ${formatList(leg.destinations, 'or')}.`
   return { kind: 'ride', routes: leg.routes, title: trainName(leg), detail }
 }
 

@@ -58,7 +58,7 @@ function SpotDetail({ plan, spotPlan }: { plan: RunnerPlan; spotPlan: SpotPlan }
     >
       <Card flush>
         <SpotMap spot={spot} raceYear={runner.raceYear} bibColor={runner.bibColor} />
-        <SpotTimes spotPlan={spotPlan} runnerName={runner.name} now={plan.now} />
+        <SpotTimes spotPlan={spotPlan} runner={runner} now={plan.now} />
       </Card>
       {hasPainted && (
         <>

@@ -22,7 +22,11 @@ interface GettingThereProps {
 export function GettingThere({ spotPlan, station, bibColor }: GettingThereProps): ReactNode {
   const { open } = useOutside()
   const [isPicking, setPicking] = useState(false)
-  const { spot, passing, journey } = spotPlan
+  const { spot, passing, journey, presence } = spotPlan
+  const pickOrigin = {
+    label: journey ? 'Change' : 'Pick a station',
+    onPress: () => setPicking(true),
+  }
   return (
     <>
       <SectionLabel>Getting there</SectionLabel>
@@ -36,10 +40,8 @@ export function GettingThere({ spotPlan, station, bibColor }: GettingThereProps)
                 ? `From ${journey.origin.name}`
                 : 'Say where you’re starting, to get your trains and the time to leave.'
             }
-            action={{
-              label: journey ? 'Change' : 'Pick a station',
-              onPress: () => setPicking(true),
-            }}
+            // A trip under way keeps the origin that it set off from.
+            action={presence === 'heading' ? undefined : pickOrigin}
           />
         )}
         {isMove(spotPlan) ? (

@@ -34,7 +34,7 @@ export function SpotActions({ plan, spotPlan, onTell }: SpotActionsProps): React
           <ToggleRow
             icon={Star}
             title="Make this a stop"
-            subtitle="Leave times and alerts follow your stops"
+            subtitle="Alerts follow your stops"
             value={chosen}
             onChange={(value) => chooseStop(runner.id, spot, value)}
           />
@@ -60,7 +60,7 @@ export function SpotActions({ plan, spotPlan, onTell }: SpotActionsProps): React
           <ListRow
             icon={Clock}
             title={sighting ? 'Edit this sighting' : 'Saw them earlier?'}
-            subtitle={sighting ? 'Change its time, or remove it' : 'Add a sighting with its time'}
+            subtitle={sighting ? 'Change or remove it' : 'Add a sighting with its time'}
             onPress={() =>
               setRequest(sighting ? { kind: 'edit', sighting } : { kind: 'add', spot })
             }

@@ -3,13 +3,15 @@ import { StyleSheet } from 'react-native'
 import { Badge, Column, Divider, Metric, Row, Text, type Surface } from '@/components/shared'
 import { space } from '@/constants/theme'
 import { formatDate, formatMinutes, type Format } from '@/domain/format'
+import type { Runner } from '@/domain/records'
+import { shortSide } from '@/domain/sideWords'
 import type { SpotPlan } from '@/domain/spotPlan'
 import { isSameDay, type Instant } from '@/domain/time'
 import { useFormat, useIsAwayFromNewYork } from '@/hooks/useFormat'
 
 interface SpotTimesProps {
   spotPlan: SpotPlan
-  runnerName: string
+  runner: Runner
   now: Instant
 }
 
@@ -44,19 +46,18 @@ function leaving(
 }
 
 /** When the runner passes, when to leave, and how long the walk from the train is. */
-export function SpotTimes({ spotPlan, runnerName, now }: SpotTimesProps): ReactNode {
+export function SpotTimes({ spotPlan, runner, now }: SpotTimesProps): ReactNode {
   const format = useFormat()
   const isAway = useIsAwayFromNewYork()
   const { spot, state, sighting, passing } = spotPlan
   const badge = badgeOf(spotPlan)
   const leave = leaving(spotPlan, format)
 
-  let lead = `${runnerName} is past this spot`
-  if (sighting) lead = `You saw ${runnerName}`
-  else if (passing) lead = `${runnerName} ${state === 'passed' ? 'was due' : 'passes'}`
+  let lead = `${runner.name} is past this spot`
+  if (sighting) lead = `You saw ${runner.name}`
+  else if (passing) lead = `${runner.name} ${state === 'passed' ? 'was due' : 'passes'}`
   const time = sighting ? format.clock(sighting.seenAt) : passing && format.range(passing)
   const notes = [
-    passing && state !== 'passed' && `Keep watching until ${format.watchEnd(passing)}`,
     passing && !isSameDay(passing.earliest, now) && formatDate(passing.earliest),
     time && isAway && 'New York time',
   ].filter(Boolean)
@@ -71,6 +72,9 @@ export function SpotTimes({ spotPlan, runnerName, now }: SpotTimesProps): ReactN
           {badge && <Badge {...badge} />}
         </Row>
         {!!time && <Text variant="figure">{time}</Text>}
+        {passing && state !== 'passed' && (
+          <Text variant="caption">Keep watching until {format.watchEnd(passing)}</Text>
+        )}
         {notes.length > 0 && (
           <Text variant="caption" tone="quiet">
             {notes.join(' · ')}
@@ -79,7 +83,11 @@ export function SpotTimes({ spotPlan, runnerName, now }: SpotTimesProps): ReactN
       </Column>
       <Divider />
       <Row justify="between" align="start" gap="md" wrap>
-        {leave && <Metric {...leave} tone={state === 'too late' ? 'warning' : 'text'} />}
+        {leave ? (
+          <Metric {...leave} tone={state === 'too late' ? 'warning' : 'text'} />
+        ) : (
+          <Metric label="Stand on" value={shortSide(spot, runner.bibColor)} />
+        )}
         <Metric
           label={spot.gate ? 'Walk and security' : 'Walk from train'}
           value={`${formatMinutes(spot.walkMinutes)} · ${format.length(spot.walkMeters)}`}
