@@ -15,7 +15,7 @@ const STRAY = /[^\P{Cc}\s]|[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u
 
 const BIB_LABEL = /^(?:bib ?)?(?:number|no|nr|n°)?[.:# ]*/
-const THOUSANDS = /^\d{1,3}(?:[,.'’٬ ]\d{3})+$/
+const THOUSANDS = /^(?:\d{1,3}|\d,\d\d)(?:[,.'’٬ ]\d{3})+$/
 
 /** One tidy line, empty when nothing in it can be seen, or null when it is over the limit. */
 function oneLine(typed: string, characters: number): string | null {

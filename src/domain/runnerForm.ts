@@ -2,6 +2,7 @@
 import { secondsInHour, secondsInMinute } from 'date-fns/constants'
 import * as z from 'zod/mini'
 import { clamp } from '@/utils/numbers'
+import { plainFigure } from '@/utils/typedText'
 import { readCustomStart, type StartHours } from './customStart'
 import { durationReadings } from './durationText'
 import { readBib, readLookFor, readName, type Reading } from './fieldText'
@@ -82,11 +83,8 @@ export function runnerFormSchema(
 
 /** Where the steppers start: the likeliest reading, else the hours of a half-typed goal. */
 export function roughGoal(typed: string): number {
-  const [seconds = USUAL_GOAL] = [typed, typed.slice(0, 2), typed.slice(0, 1)].flatMap(
-    (text, cuts) =>
-      durationReadings(text).filter((reading) => cuts === 0 || reading <= LIMITS.goalSeconds.max),
-  )
-  return seconds
+  const [hours = ''] = /^(?:10|0?\d)/.exec(plainFigure(typed.slice(0, 3))) ?? []
+  return durationReadings(typed)[0] ?? durationReadings(hours)[0] ?? USUAL_GOAL
 }
 
 /** The next round five minutes up or down, within the limits. */

@@ -13,6 +13,8 @@ export interface RunnerSummary extends Partial<ClockParts> {
   detail: string
   /** Says what `time` is. */
   timeLabel?: string
+  /** Race day, until it comes. */
+  date?: string
   note?: string
   urgent?: boolean
 }
@@ -46,12 +48,13 @@ export function summarizeRunner(plan: RunnerPlan, format: Format): RunnerSummary
     case 'no-origin': {
       const ahead = spots.filter(({ state }) => state === 'ahead')
       const next = present(ahead.find(({ chosen }) => chosen) ?? ahead[0], 'spot ahead')
-      const prompt =
+      const note =
         hero.reason === 'searching' ? 'Finding where you are…' : 'Tap to say where you’ll start'
       return {
         label: 'Next spot',
         ...spotWords(next, format),
-        note: date ? `${date}\n${prompt}` : prompt,
+        date,
+        note,
       }
     }
     case 'on-the-way':
@@ -78,7 +81,8 @@ export function summarizeRunner(plan: RunnerPlan, format: Format): RunnerSummary
         ...spotWords(hero.target, format),
         timeLabel: 'Leave by',
         ...format.clockParts(leaveBy),
-        note: hero.urgent ? countdown : date,
+        date,
+        note: hero.urgent ? countdown : undefined,
         urgent: hero.urgent,
       }
     }

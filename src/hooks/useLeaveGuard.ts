@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
 import { guardPageExit } from '@/services/pageExit'
+import { ignoreSecondClick } from '@/services/secondClick'
 import { ask, type Question } from '@/stores/feedbackStore'
 
 const DISCARD: Question<boolean> = {
@@ -28,6 +29,7 @@ export function useLeaveGuard(hasChanges: boolean): (leave: () => void) => void 
   return (leave) => {
     if (isDone.current) return
     isDone.current = true
+    ignoreSecondClick()
     leave()
   }
 }

@@ -7,6 +7,7 @@ import { formatCount, formatList, type Format } from '@/domain/format'
 import type { Runner, Sighting } from '@/domain/records'
 import { LIST_IS_FULL, type RunnerDetails } from '@/domain/runnerForm'
 import { reviewStart } from '@/domain/sightingReview'
+import { sightingLabel } from '@/domain/sightingWords'
 import { newId } from '@/services/ids'
 import { tick } from '@/stores/clockStore'
 import { currentData, edit } from '@/stores/dataStore'
@@ -21,10 +22,12 @@ async function confirmStart(runner: Runner, format: Format): Promise<Sighting[] 
   const start = format.clock(startOf(atlas, runner))
 
   if (tooEarly.length > 0) {
-    const times = formatList(tooEarly.map(({ seenAt }) => format.clock(seenAt)))
+    const losses = tooEarly.map(
+      (lost) => `the ${sightingLabel(atlas, lost)} at ${format.clock(lost.seenAt)}`,
+    )
     const agrees = await ask({
       title: `Remove ${formatCount(tooEarly.length, 'sighting')}?`,
-      message: `With a start at ${start}, ${runner.name} can’t have been seen at ${times}.`,
+      message: `A start at ${start} is too late for ${formatList(losses)}.`,
       choices: [{ label: 'Remove and save', value: true, tone: 'danger' }, KEEP_EDITING],
     })
     if (!agrees) return null
@@ -57,7 +60,9 @@ export function useSaveRunner(
     const runner = { ...details, id, raceYear, createdAt: before?.createdAt ?? tick() }
     const hasNewStart = before && startOf(atlas, before) !== startOf(atlas, runner)
     const dropped = hasNewStart ? await confirmStart(runner, format) : []
-    if (dropped) edit((data) => withRunner(withoutSightings(data, dropped), runner))
-    return dropped !== null
+    if (!dropped) return false
+    edit((data) => withRunner(withoutSightings(data, dropped), runner))
+    if (!before) toast({ message: `${runner.name} added` })
+    return true
   }
 }

@@ -31,7 +31,7 @@ export function RunnersScreen(): ReactNode {
       {isEmpty ? (
         <EmptyState
           picture={<StartLinePicture />}
-          title="Add the runner you're cheering for"
+          title="Add the runner you're cheering&nbsp;for"
           message="Give their wave and goal time, and Cheerstop tells you where to stand and the minute to leave."
         >
           <Button icon={Plus} label="Add runner" onPress={add} />

@@ -73,20 +73,7 @@ export function GoalField({ control, raceYear }: GoalFieldProps): ReactNode {
             style={fitted(typed)}
           />
         </Stepper>
-        {reading.kind === 'ambiguous' ? (
-          <Row wrap gap="sm">
-            {reading.choices.map((seconds) => (
-              <Button
-                key={seconds}
-                grow
-                compact
-                variant="ink"
-                label={`Use ${formatDuration(seconds)}`}
-                onPress={() => choose(seconds)}
-              />
-            ))}
-          </Row>
-        ) : (
+        {reading.kind !== 'ambiguous' && (
           <ChoiceGroup
             label="Common goals"
             choices={PRESETS}
@@ -98,6 +85,19 @@ export function GoalField({ control, raceYear }: GoalFieldProps): ReactNode {
           <GoalPreview control={control} raceYear={raceYear} goalSeconds={reading.seconds} />
         ) : (
           <Notice alert={isWrong} variant={isWrong ? 'danger' : 'info'} message={reading.message} />
+        )}
+        {reading.kind === 'ambiguous' && (
+          <Row wrap gap="sm">
+            {reading.choices.map((seconds) => (
+              <Button
+                key={seconds}
+                grow
+                variant="ink"
+                label={`Use ${formatDuration(seconds)}`}
+                onPress={() => choose(seconds)}
+              />
+            ))}
+          </Row>
         )}
       </Card>
     </FieldFrame>

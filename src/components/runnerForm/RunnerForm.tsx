@@ -11,7 +11,7 @@ import { BibFields } from './BibFields'
 import { GoalField } from './GoalField'
 import { StartFields } from './StartFields'
 import { TextField } from './TextField'
-import { useErrorReveal } from './useErrorReveal'
+import { useFormScroll } from './useFormScroll'
 
 interface RunnerFormProps {
   title: string
@@ -31,14 +31,14 @@ export function RunnerForm({
 }: RunnerFormProps): ReactNode {
   const { form, raceYear } = useRunnerForm(runner)
   const { control, formState, handleSubmit, setFocus } = form
-  const { scrollRef, contentRef, section, reveal } = useErrorReveal(setFocus)
+  const { scrollRef, contentRef, section, showFirstError } = useFormScroll(setFocus)
   const leave = useLeaveGuard(formState.isDirty)
   const saveRunner = useSaveRunner(runner?.id, raceYear)
   const deleteRunner = useDeleteRunner()
 
   const save = handleSubmit(async (details) => {
     if (await saveRunner(details)) leave(onSaved)
-  }, reveal)
+  }, showFirstError)
 
   return (
     <Screen
@@ -47,7 +47,7 @@ export function RunnerForm({
       footer={<Button label="Save runner" onPress={() => save()} />}
     >
       <Column ref={contentRef} gap="lg">
-        <View ref={section('name')}>
+        <View {...section('name')}>
           <TextField
             control={control}
             name="name"
@@ -59,16 +59,16 @@ export function RunnerForm({
             autoCorrect={false}
           />
         </View>
-        <View ref={section('waveId')}>
+        <View {...section('waveId')}>
           <StartFields control={control} raceYear={raceYear} />
         </View>
-        <View ref={section('goal')}>
+        <View {...section('goal')}>
           <GoalField control={control} raceYear={raceYear} />
         </View>
-        <View ref={section('bib')}>
+        <View {...section('bib')}>
           <BibFields control={control} />
         </View>
-        <View ref={section('lookFor')}>
+        <View {...section('lookFor')}>
           <TextField
             control={control}
             name="lookFor"

@@ -5,7 +5,7 @@ import { themedStyles } from '@/hooks/useColors'
 
 /** Where to see a runner next, and the one time that matters for it. */
 export function SummaryWell(summary: RunnerSummary): ReactNode {
-  const { label, title, detail, timeLabel, time, period, note, urgent } = summary
+  const { label, title, detail, timeLabel, time, period, date, note, urgent } = summary
   const styles = useStyles()
   const tone = urgent ? 'warning' : undefined
   return (
@@ -15,7 +15,7 @@ export function SummaryWell(summary: RunnerSummary): ReactNode {
           <Text variant="label">{label}</Text>
           <Text variant="strong">{title}</Text>
           <Text variant="caption" tone="quiet">
-            {detail}
+            {date ? `${date}\n${detail}` : detail}
           </Text>
         </Column>
         {!!time && (
