@@ -15,7 +15,7 @@ interface WaveCrowd extends Record<keyof FinishSpans, TimeSpan> {
 
 export interface WaveCrowds {
   crowds: WaveCrowd[]
-  /** Runs from the first tick to the last, and holds every crowd and mark. */
+  /** Runs between whole hours, and holds every crowd and mark. */
   axis: TimeSpan
   /** Whole hours, evenly spaced. */
   ticks: Instant[]
@@ -33,11 +33,12 @@ export function timeAt(progress: Progress, courseMeters: number): Instant {
 
 function axisAround(times: readonly Instant[]): Omit<WaveCrowds, 'crowds'> {
   const earliest = Math.floor(Math.min(...times) / HOUR) * HOUR
-  const length = Math.max(...times) - earliest
+  const latest = Math.ceil(Math.max(...times) / HOUR) * HOUR
+  const length = latest - earliest
   const step = Math.ceil(length / HOUR / MOST_STEPS) * HOUR
-  const steps = Math.ceil(length / step)
+  const steps = Math.floor(length / step)
   return {
-    axis: { earliest, latest: earliest + steps * step },
+    axis: { earliest, latest },
     ticks: Array.from({ length: steps + 1 }, (_, index) => earliest + index * step),
   }
 }

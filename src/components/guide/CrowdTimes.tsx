@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react'
-import { Card, Text } from '@/components/shared'
+import { Card } from '@/components/shared'
 import { CROWD_HOURS } from '@/data/guide/waves'
 import { spots } from '@/data/spots'
 import { wavesFor } from '@/data/starts'
@@ -9,16 +9,18 @@ import { useFormat } from '@/hooks/useFormat'
 import { useEntrants, useNextRace } from '@/hooks/useNextRace'
 import { present } from '@/utils/lists'
 import { CrowdChart } from './drawings/CrowdChart'
-import { EntrantList } from './EntrantList'
+import { Answer, EntrantList } from './EntrantList'
 import { Pager } from './Pager'
 import { Topic } from './Topic'
+
+const MIDDLE_SPOT = Math.floor(spots.length / 2)
 
 /** When each wave, and each of the user's runners, passes a chosen spot. */
 export function CrowdTimes(): ReactNode {
   const format = useFormat()
   const { raceYear } = useNextRace()
   const entrants = useEntrants()
-  const [place, setPlace] = useState(0)
+  const [place, setPlace] = useState(MIDDLE_SPOT)
   const { name, courseMeters } = present(spots[place], 'spot')
   const pages = spots.map((spot) => ({
     id: spot.id,
@@ -42,7 +44,9 @@ export function CrowdTimes(): ReactNode {
         <EntrantList
           title="Your runners here"
           entrants={entrants}
-          rowOf={({ progress }) => ({ trailing: <Text variant="mono">{timeOf(progress)}</Text> })}
+          rowOf={({ progress }) => ({
+            children: <Answer>{timeOf(progress)}</Answer>,
+          })}
         />
       </Card>
     </Topic>

@@ -15,6 +15,7 @@ interface EntrantListProps {
 export function EntrantList({ title, entrants, rowOf }: EntrantListProps): ReactNode {
   const [expanded, setExpanded] = useState(false)
   if (entrants.length === 0) return null
+  const toggle = expanded ? 'Show fewer' : `Show all ${entrants.length}`
   return (
     <Well style={styles.well}>
       <Text variant="label">{title}</Text>
@@ -29,13 +30,19 @@ export function EntrantList({ title, entrants, rowOf }: EntrantListProps): React
       ))}
       {entrants.length > SHOWN_AT_FIRST && (
         <TextLink
-          label={expanded ? 'Show fewer' : `Show all ${entrants.length}`}
+          label={toggle}
+          aria-label={`${toggle}: ${title}`}
           aria-expanded={expanded}
           onPress={() => setExpanded(!expanded)}
         />
       )}
     </Well>
   )
+}
+
+/** The figure that a row is there to give. */
+export function Answer({ children }: { children: ReactNode }): ReactNode {
+  return <Text variant="control" tone="accent">{children}</Text>
 }
 
 const styles = StyleSheet.create({ well: { paddingBottom: 2 } })

@@ -1,22 +1,25 @@
 import type { ReactNode } from 'react'
 import { Card, Column, CountdownRing, Row, Text } from '@/components/shared'
 import { formatCount, formatDate } from '@/domain/format'
+import { hourText } from '@/domain/hourText'
 import type { RaceCountdown } from '@/domain/raceCountdown'
 import { onRaceDay } from '@/domain/time'
-import { useIsAwayFromNewYork } from '@/hooks/useFormat'
+import { useFormat, useIsAwayFromNewYork } from '@/hooks/useFormat'
 import { useNextRace } from '@/hooks/useNextRace'
 
-const NOON = { hour: 12, minute: 0 }
+const CLOCKS_GO_BACK = { hour: 2, minute: 0 }
 
-const CLOCK_CHANGE: Record<RaceCountdown['clockChange'], string> = {
-  'that day': 'Clocks go back at 2 AM that day',
-  tonight: 'Clocks go back at 2 AM tonight',
-  done: 'Clocks went back at 2 AM today',
+const CLOCK_CHANGE: Record<RaceCountdown['clockChange'], (hour: string) => string> = {
+  'that day': (hour) => `Clocks go back at ${hour} that day`,
+  tonight: (hour) => `Clocks go back at ${hour} tonight`,
+  done: (hour) => `Clocks went back at ${hour} today`,
 }
 
 export function NextRaceCard(): ReactNode {
   const { raceYear, days, fraction, clockChange } = useNextRace()
   const isAway = useIsAwayFromNewYork()
+  const format = useFormat()
+  const raceMorning = onRaceDay(raceYear, CLOCKS_GO_BACK)
   const ring =
     days === 0
       ? { figure: 'Race', unit: 'day', label: 'The race is today' }
@@ -33,9 +36,9 @@ export function NextRaceCard(): ReactNode {
           <Text variant="label" tone="accent">
             {['Today', 'Tomorrow'][days] ?? 'Next race'} · {raceYear}
           </Text>
-          <Text variant="heading">{formatDate(onRaceDay(raceYear, NOON))}</Text>
+          <Text variant="heading">{formatDate(raceMorning)}</Text>
           <Text variant="caption" tone={clockChange === 'tonight' ? 'warning' : 'quiet'}>
-            {CLOCK_CHANGE[clockChange]}
+            {CLOCK_CHANGE[clockChange](hourText(format, raceMorning))}
           </Text>
           {isAway && (
             <Text variant="caption" tone="quiet">

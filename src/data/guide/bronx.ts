@@ -16,7 +16,7 @@ export const BRONX_CHANGE: { title: string; facts: readonly Fact[] } = {
     },
     {
       symbol: 'pin',
-      title: 'The Mott Haven spot is on both',
+      title: 'Mott Haven still works',
       text: 'They still pass the corner of Alexander Avenue and East 138th Street.',
     },
   ],

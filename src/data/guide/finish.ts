@@ -1,5 +1,9 @@
 import { WALK_OFF_MINUTES } from '@/domain/forecast'
 import type { Format } from '@/domain/format'
+import { hourText } from '@/domain/hourText'
+import { METERS_PER_MILE } from '@/domain/pace'
+import { MINUTE, onRaceDay } from '@/domain/time'
+import { GUIDE_YEAR } from './sections'
 import type { Fact } from './types'
 
 interface WalkOffStep extends Fact {
@@ -14,25 +18,25 @@ export const WALK_OFF: readonly WalkOffStep[] = [
   {
     symbol: 'flag',
     title: 'Crosses the line',
-    text: "West Drive at 67th Street. You can't meet here.",
+    text: 'On West Drive, level with West 67th Street. You can’t meet them here.',
     measure: () => '0 min',
   },
   {
     symbol: 'medal',
     title: 'Keeps walking north',
-    text: 'Gets a medal, food, drink and a poncho.',
+    text: 'Is handed a medal, a bag of food and drink, and a poncho.',
     measure: (format) => format.length(PARK_EXIT_METERS),
   },
   {
     symbol: 'exit',
     title: 'Leaves the park',
-    text: 'At West 77th Street, still among runners only.',
+    text: 'At West 77th Street, then takes a runner-only exit at 76th, 75th or 74th.',
     measure: () => `About ${least} min`,
   },
   {
     symbol: 'meeting',
     title: 'You meet',
-    text: 'Outside the closed zone. The hour is our estimate.',
+    text: 'Outside the closed zone. Allow up to an hour from the line, by our estimate.',
     measure: () => `${least}–${most} min`,
   },
 ]
@@ -66,15 +70,19 @@ export const FINISH_FACTS: readonly Fact[] = [
   },
 ]
 
-export const LATE_FACTS: readonly Fact[] = [
+const SWEEP_PACE = (16 * MINUTE) / METERS_PER_MILE
+const CELEBRATION = onRaceDay(GUIDE_YEAR, { hour: 20, minute: 0 })
+const LAST_RESULT = onRaceDay(GUIDE_YEAR, { hour: 22, minute: 0 })
+
+export const lateFacts = (format: Format): Fact[] => [
   {
     symbol: 'bus',
     title: 'Streets reopen behind the race',
-    text: 'They stay closed for a pace of 16 minutes a mile from wave 5. Slower runners may be sent to the sidewalk.',
+    text: `They stay closed for a pace of ${format.pace(SWEEP_PACE)} from wave 5. Slower runners may be sent to the sidewalk.`,
   },
   {
     symbol: 'night',
-    title: 'Finishes count until 10 PM',
-    text: 'The last finishers are celebrated from 8 PM. After 10, there is a medal but no official result.',
+    title: `Finishes count until ${hourText(format, LAST_RESULT)}`,
+    text: `Later ones earn a medal, but no official result. The last finishers are celebrated from ${hourText(format, CELEBRATION)}.`,
   },
 ]

@@ -9,8 +9,8 @@ export const FARES = {
   facts: [
     {
       symbol: 'card',
-      title: 'Tap a bank card, phone or OMNY card',
-      text: 'Up to three children under 44 inches ride free with a paying adult.',
+      title: 'Tap to pay',
+      text: 'Use a bank card, phone or OMNY card. Up to three children under 44 inches ride free with a paying adult.',
     },
     {
       symbol: 'bus',
@@ -25,7 +25,7 @@ export const FARES = {
     {
       symbol: 'works',
       title: 'Look up weekend changes',
-      text: "Cheerstop plans on an ordinary Sunday, and doesn't know of track work.",
+      text: 'Cheerstop plans on an ordinary Sunday, and doesn’t know of track work.',
     },
   ] satisfies Fact[],
 }
@@ -68,23 +68,22 @@ export const CROSSING_FACTS: readonly Fact[] = [
   {
     symbol: 'walk',
     title: 'First to Fifth needs no crossing',
-    text: "Walk from First Avenue's west side, between about 90th and 120th Streets.",
+    text: 'Walk from First Avenue’s west side to Fifth’s east side, between about 90th and 120th Streets.',
   },
   {
     symbol: 'eye',
     title: 'Tell them your corner and side',
-    text: 'They can pick you out more easily than you can them.',
+    text: 'It is easier for a runner to find you than for you to find them.',
   },
 ]
 
 /** What "partly step-free" means at a spot's station, by the spot's id. */
 export const STEP_FREE_NOTES: Readonly<Record<string, string>> = {
-  'long-island-city':
-    'The G and 7 are step-free. The E is only toward Manhattan, and its elevator comes up north of 44th Drive.',
+  'long-island-city': 'G and 7: yes. E: only toward Manhattan, by an elevator north of 44th Drive.',
 }
 
 export const ACCESS_FACT: Fact = {
   symbol: 'accessibility',
   title: 'Check the whole trip',
-  text: "Cheerstop's routes don't account for stairs or elevator outages. For help at the race, write to accessibility@nyrr.org.",
+  text: 'Cheerstop’s routes don’t account for stairs or elevator outages. The race takes requests at accessibility@nyrr.org.',
 }

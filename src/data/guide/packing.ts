@@ -18,7 +18,7 @@ export const TO_BRING: PackingList = {
 }
 
 export const BANNED: PackingList = {
-  note: "Not allowed in race venues, such as the finish. From an older list of the organizer's; police have the last word.",
+  note: 'Not allowed in race venues, such as the finish. Service animals may enter. This is an older list of the organizer’s, and police have the last word.',
   items: [
     { symbol: 'backpack', title: 'Backpacks' },
     { symbol: 'stroller', title: 'Strollers' },
@@ -35,7 +35,7 @@ export const BANNED: PackingList = {
     { symbol: 'drone', title: 'Drones' },
     { symbol: 'fireworks', title: 'Fireworks' },
     { symbol: 'weapon', title: 'Weapons' },
-    { symbol: 'bottle', title: 'Drinks over 1 liter' },
-    { symbol: 'pet', title: 'Pets (service animals OK)' },
+    { symbol: 'bottle', title: 'Drinks over one liter' },
+    { symbol: 'pet', title: 'Pets' },
   ],
 }

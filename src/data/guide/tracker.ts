@@ -14,6 +14,6 @@ export const TRACKER_FACTS: readonly Fact[] = [
   {
     symbol: 'clock',
     title: 'Their time begins at the start line',
-    text: 'Clocks beside the course count from wave 1.',
+    text: 'The clocks beside the course count from the start of wave 1.',
   },
 ]

@@ -72,7 +72,7 @@ export function BridgesPicture(): ReactNode {
                 {note}
               </MapText>
             )}
-            {isStart && <NoEntry x={x} y={y + LAND.height / 2 + 3} />}
+            {isStart && <NoEntry x={x} y={y + LAND.height / 2 + 6} />}
           </G>
         )
       })}

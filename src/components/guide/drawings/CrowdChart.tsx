@@ -3,15 +3,16 @@ import { StyleSheet, View, type ViewStyle } from 'react-native'
 import { Avatar, Column, Row, Text } from '@/components/shared'
 import { radius, space } from '@/constants/theme'
 import { CROWD_HOURS } from '@/data/guide/waves'
+import { hourText } from '@/domain/hourText'
 import type { Instant } from '@/domain/time'
 import type { TimeSpan, WaveCrowds } from '@/domain/waveCrowds'
 import { themedStyles } from '@/hooks/useColors'
 import { useFormat } from '@/hooks/useFormat'
 
 const SPANS = ['whole', 'middle'] as const
-const LANE_HEIGHT = 32
+const LANE_HEIGHT = 42
 const LABEL_WIDTH = 48
-/** More initials than this would pile up in one lane, so they become ticks. */
+/** More initials than this would pile up in one lane, so only their stems are drawn. */
 const MOST_INITIALS = 3
 
 /** A bar for each wave on a time axis, with the user's runners on their wave's bar. */
@@ -42,18 +43,23 @@ export function CrowdChart({
         gap="sm"
       >
         <View>
-          {crowds.map(({ wave }) => (
-            <Text key={wave.id} variant="small" allowFontScaling={false} style={styles.wave}>
-              {wave.label}
-            </Text>
+          {crowds.map(({ wave, whole }) => (
+            <View key={wave.id} style={styles.lane}>
+              <Text variant="small" allowFontScaling={false}>
+                {wave.label}
+              </Text>
+              <Text variant="label" allowFontScaling={false} style={styles.time}>
+                {format.rangeParts(whole).time}
+              </Text>
+            </View>
           ))}
         </View>
         <View style={styles.plot}>
           {ticks.map((tick) => (
             <View key={tick} style={[styles.centered, at(tick)]}>
               <View style={styles.gridLine} />
-              <Text variant="label" allowFontScaling={false} style={styles.hour}>
-                {format.clock(tick).replace(':00 ', '')}
+              <Text variant="label" allowFontScaling={false} style={styles.time}>
+                {hourText(format, tick)}
               </Text>
             </View>
           ))}
@@ -64,11 +70,10 @@ export function CrowdChart({
               ))}
               {crowd.marks.map(({ entrant: { runner, index }, at: time }) => (
                 <View key={runner.id} style={[styles.centered, at(time)]}>
-                  {crowd.marks.length > MOST_INITIALS ? (
-                    <View style={styles.tick} />
-                  ) : (
+                  {crowd.marks.length <= MOST_INITIALS && (
                     <Avatar name={runner.name} index={index} size={20} />
                   )}
+                  <View style={styles.stem} />
                 </View>
               ))}
             </View>
@@ -91,9 +96,8 @@ export function CrowdChart({
 }
 
 const useStyles = themedStyles((colors) => ({
-  wave: { lineHeight: LANE_HEIGHT },
-  plot: { flex: 1, marginRight: space.md, paddingBottom: space.xl },
-  lane: { height: LANE_HEIGHT, justifyContent: 'center' },
+  plot: { flex: 1, marginRight: space.md, paddingBottom: space.xxl },
+  lane: { height: LANE_HEIGHT, justifyContent: 'flex-end' },
   centered: {
     position: 'absolute',
     top: 0,
@@ -101,14 +105,24 @@ const useStyles = themedStyles((colors) => ({
     width: LABEL_WIDTH,
     marginLeft: -LABEL_WIDTH / 2,
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
   },
-  gridLine: { flex: 1, width: StyleSheet.hairlineWidth, backgroundColor: colors.border },
-  hour: { marginTop: space.xs, letterSpacing: 0 },
-  bar: { position: 'absolute', height: 24, borderRadius: space.xs },
-  whole: { backgroundColor: colors.accentTint, borderWidth: 1, borderColor: colors.accentText },
-  middle: { backgroundColor: colors.accent },
-  tick: { width: 2, height: 14, borderRadius: radius.pill, backgroundColor: colors.text },
+  gridLine: {
+    flex: 1,
+    marginVertical: space.xs,
+    width: StyleSheet.hairlineWidth,
+    backgroundColor: colors.border,
+  },
+  time: { letterSpacing: -0.5 },
+  bar: { position: 'absolute', height: 16 },
+  whole: {
+    borderRadius: radius.pill,
+    backgroundColor: colors.accentTint,
+    borderWidth: 1,
+    borderColor: colors.accentText,
+  },
+  middle: { backgroundColor: colors.accent, borderWidth: 1, borderColor: colors.accentText },
+  stem: { width: 2, height: 19, backgroundColor: colors.text },
   legend: { columnGap: space.lg, rowGap: space.xs },
-  swatch: { width: 16, height: 12, borderRadius: 3 },
+  swatch: { width: 20, height: 12 },
 }))

@@ -13,8 +13,8 @@ const WIDTH = 300
 const HEIGHT = 190
 const MEDIAN = WIDTH / 2
 /** Distances from the median to the middle of a roadway, its curb and its labels. */
-const OUT = { road: 28, curb: 60, label: 104 }
-const ROAD_WIDTH = 46
+const OUT = { road: 25, curb: 53, label: 98 }
+const ROAD_WIDTH = 42
 const RUNNERS = [
   [-10, 52],
   [9, 60],

@@ -6,13 +6,15 @@ import type { Runner } from '@/domain/records'
 import { useEntrants } from '@/hooks/useNextRace'
 import { BibDrawing } from '../BibDrawing'
 import { FourthAvenuePicture } from '../drawings/FourthAvenuePicture'
-import { EntrantList } from '../EntrantList'
+import { Answer, EntrantList } from '../EntrantList'
 import { FactCard } from '../FactCard'
 import { Pager } from '../Pager'
 import { Topic } from '../Topic'
 
-const sideFor = ({ bibColor }: Runner): string | undefined =>
-  Object.values(FOURTH_AVENUE).find(({ colors }) => bibColor && colors.includes(bibColor))?.title
+function sideFor({ bibColor }: Runner): string | undefined {
+  const side = Object.values(FOURTH_AVENUE).find(({ colors }) => bibColor && colors.includes(bibColor))
+  return side && `${side.title}, ${side.hand.toLowerCase()}`
+}
 
 export function BibSection(): ReactNode {
   const withColor = useEntrants().filter(({ runner }) => runner.bibColor)
@@ -31,7 +33,7 @@ export function BibSection(): ReactNode {
                 title="Where to stand"
                 entrants={withColor}
                 rowOf={({ runner }) => ({
-                  trailing: <Text variant="mono">{sideFor(runner)}</Text>,
+                  children: <Answer>{sideFor(runner)}</Answer>,
                 })}
               />
             )
@@ -65,7 +67,7 @@ function OwnBib(): ReactNode {
           onChange={(next) => setChosenId(pages[next]?.id)}
         />
       ) : (
-        shown && <Text variant="strong" align="center">{`${shown.runner.name}'s bib`}</Text>
+        shown && <Text variant="strong" align="center">{`${shown.runner.name}’s bib`}</Text>
       )}
       <BibDrawing
         bib={shown?.runner.bib ?? null}

@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react'
 import { FinishMap } from '@/components/map'
-import { Card, Text } from '@/components/shared'
+import { Card, Notice } from '@/components/shared'
 import { finishArea } from '@/data/finishArea'
-import { FINISH_FACTS, LATE_FACTS } from '@/data/guide/finish'
+import { FINISH_FACTS, lateFacts } from '@/data/guide/finish'
 import { GUIDE_YEAR } from '@/data/guide/sections'
 import { finishRange, hasFinished, meetingRange } from '@/domain/forecast'
 import type { Progress } from '@/domain/pace'
 import { roundMinute } from '@/domain/time'
 import { useFormat } from '@/hooks/useFormat'
 import { useEntrants } from '@/hooks/useNextRace'
-import { EntrantList } from '../EntrantList'
+import { Answer, EntrantList } from '../EntrantList'
 import { FactCard } from '../FactCard'
 import { Topic } from '../Topic'
 import { WalkOffTimeline } from '../WalkOffTimeline'
 
 export function FinishSection(): ReactNode {
+  const format = useFormat()
   return (
     <>
       <Topic title="After the finish">
@@ -26,8 +27,8 @@ export function FinishSection(): ReactNode {
       <Topic title="Where to watch and meet" edition={{ year: finishArea.year, of: 'map' }}>
         <FactCard picture={<FinishMap />} facts={FINISH_FACTS} />
       </Topic>
-      <Topic title="If it's a long day" edition={{ year: GUIDE_YEAR, of: 'rules' }}>
-        <FactCard facts={LATE_FACTS} />
+      <Topic title="If it’s a long day" edition={{ year: GUIDE_YEAR, of: 'rules' }}>
+        <FactCard facts={lateFacts(format)} />
       </Topic>
     </>
   )
@@ -35,6 +36,7 @@ export function FinishSection(): ReactNode {
 
 function MeetingTimes(): ReactNode {
   const format = useFormat()
+  const entrants = useEntrants()
 
   function finishOf(progress: Progress): string {
     const { center } = finishRange(progress)
@@ -43,13 +45,16 @@ function MeetingTimes(): ReactNode {
       : `Finishes about ${format.clock(roundMinute(center))}`
   }
 
+  if (entrants.length === 0) {
+    return <Notice message="Add a runner for this race to see when you can meet them." />
+  }
   return (
     <EntrantList
       title="Likely meeting time"
-      entrants={useEntrants()}
+      entrants={entrants}
       rowOf={({ progress }) => ({
         subtitle: finishOf(progress),
-        trailing: <Text variant="mono">{format.range(meetingRange(progress))}</Text>,
+        children: <Answer>Meet {format.range(meetingRange(progress))}</Answer>,
       })}
     />
   )

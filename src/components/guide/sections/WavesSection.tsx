@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react'
+import { useStagedCount } from '@/hooks/useStagedCount'
 import { CrowdTimes } from '../CrowdTimes'
 import { StartTimes } from '../StartTimes'
 
 export function WavesSection(): ReactNode {
+  const isPainted = useStagedCount(2) > 1
   return (
     <>
       <StartTimes />
-      <CrowdTimes />
+      {isPainted && <CrowdTimes />}
     </>
   )
 }
