@@ -42,7 +42,11 @@ export function EntrantList({ title, entrants, rowOf }: EntrantListProps): React
 
 /** The figure that a row is there to give. */
 export function Answer({ children }: { children: ReactNode }): ReactNode {
-  return <Text variant="control" tone="accent">{children}</Text>
+  return (
+    <Text variant="control" tone="accent">
+      {children}
+    </Text>
+  )
 }
 
 const styles = StyleSheet.create({ well: { paddingBottom: 2 } })

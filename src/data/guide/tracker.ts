@@ -4,7 +4,7 @@ export const TRACKER_FACTS: readonly Fact[] = [
   {
     symbol: 'phone',
     title: 'Search by name or bib',
-    text: 'New York Road Runners has its own tracker and app. Both need a signal.',
+    text: 'The New York Road Runners app finds them by either. Tracking needs a signal.',
   },
   {
     symbol: 'walk',

@@ -12,7 +12,9 @@ import { Pager } from '../Pager'
 import { Topic } from '../Topic'
 
 function sideFor({ bibColor }: Runner): string | undefined {
-  const side = Object.values(FOURTH_AVENUE).find(({ colors }) => bibColor && colors.includes(bibColor))
+  const side = Object.values(FOURTH_AVENUE).find(
+    ({ colors }) => bibColor && colors.includes(bibColor),
+  )
   return side && `${side.title}, ${side.hand.toLowerCase()}`
 }
 
