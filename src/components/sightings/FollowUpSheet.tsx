@@ -23,7 +23,7 @@ export function FollowUpSheet({
   const { seenAt, spotId } = followUp.draft.sighting
   const sheet = {
     open: isFocused,
-    subtitle: `Your sighting keeps its time, ${useFormat().clock(seenAt)}`,
+    subtitle: `The sighting stays at ${useFormat().clock(seenAt)}`,
     onClose: () => followUp.settle(null),
   }
   switch (followUp.kind) {

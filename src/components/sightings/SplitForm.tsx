@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react'
 import type { TextInput } from 'react-native'
 import { Button, ChoiceGroup, FieldFrame, Input, type Choice } from '@/components/shared'
 import { atlas } from '@/data/atlas'
-import { BLANK_SPLIT, readSplitEntry, splitEntryOf, type SplitEntry } from '@/domain/splitEntry'
+import { readSplitEntry, splitEntryOf, type SplitEntry } from '@/domain/splitEntry'
 import { isPlainlyClockTime, type TimeKind } from '@/domain/splitTimeText'
 import { likelyMarks } from '@/domain/timingMarks'
 import { useFormat } from '@/hooks/useFormat'
@@ -15,7 +15,11 @@ const TIME_KINDS: Choice<TimeKind>[] = [
 ]
 
 const TIME_HELP: Record<TimeKind, { hint: string; placeholder: string }> = {
-  elapsed: { hint: 'How long they had been running.', placeholder: 'Such as 1:52:30 or 28:14' },
+  // The tracker counts from the start line, which a runner may cross minutes after their wave.
+  elapsed: {
+    hint: 'Time since their start. Clock time is more exact.',
+    placeholder: 'Such as 1:52:30 or 28:14',
+  },
   clock: { hint: 'The time of day in New York.', placeholder: 'Such as 1:05 PM or 13:05' },
 }
 
@@ -26,13 +30,25 @@ const AS_TYPED = {
   keyboardType: 'numbers-and-punctuation',
 } as const
 
+export interface UnsavedSplit {
+  /** What a new split opens with: whatever was typed when its sheet was last closed. */
+  unsaved: SplitEntry
+  onUnsaved: (entry: SplitEntry) => void
+}
+
 /** A mark and a time from the official tracker, with what they mean shown as they are typed. */
-export function SplitForm({ plan, sighting, onSave }: FormProps): ReactNode {
+export function SplitForm({
+  plan,
+  sighting,
+  onSave,
+  unsaved,
+  onUnsaved,
+}: FormProps & UnsavedSplit): ReactNode {
   const format = useFormat()
   const timeInput = useRef<TextInput>(null)
   const { start } = plan.progress
   const [entry, setEntry] = useState(() =>
-    sighting ? splitEntryOf(atlas, sighting, start) : BLANK_SPLIT,
+    sighting ? splitEntryOf(atlas, sighting, start) : unsaved,
   )
   // Fixed on opening, so that no chip changes under a thumb.
   const [likely] = useState(() => likelyMarks(plan.progress, plan.now))
@@ -41,7 +57,12 @@ export function SplitForm({ plan, sighting, onSave }: FormProps): ReactNode {
   const { mark, time } = readSplitEntry(atlas, format, plan, entry)
   const place = mark.kind === 'mark' ? mark.mark : null
   const split = place && time.kind === 'time' ? { ...place, seenAt: time.at } : null
-  const change = (changes: Partial<SplitEntry>): void => setEntry((old) => ({ ...old, ...changes }))
+
+  function change(changes: Partial<SplitEntry>): void {
+    const changed = { ...entry, ...changes }
+    setEntry(changed)
+    if (!sighting) onUnsaved(changed)
+  }
 
   function handleSave(): void {
     setTried(true)

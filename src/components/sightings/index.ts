@@ -1,3 +1,4 @@
 export { SightingBar } from './SightingBar'
-export { SightingSheet, type SightingRequest } from './SightingSheet'
+export { SightingSheet } from './SightingSheet'
 export { SplitsCard } from './SplitsCard'
+export type { SightingRequest } from './types'

@@ -1,7 +1,11 @@
+import type { Spot } from '@/domain/atlas'
 import type { RunnerPlan } from '@/domain/plan'
 import type { Sighting } from '@/domain/records'
 import type { CoursePlace } from '@/domain/sightingDraft'
 import type { Instant } from '@/domain/time'
+
+export type SightingRequest =
+  { kind: 'edit'; sighting: Sighting } | { kind: 'add'; spot: Spot } | { kind: 'split' }
 
 export interface FormProps {
   plan: RunnerPlan
