@@ -27,7 +27,7 @@ it('keeps sightings in order through any answers, and Undo restores the plan', (
       let data = someData()
       entries.forEach(([place, seenAt], index) => {
         const [runner] = data.runners
-        const draft = draftOf(runner, place, { id: `sighting-${index % 4}`, seenAt }, 'entered')
+        const draft = draftOf(runner, `sighting-${index % 4}`, { place, seenAt, entry: 'clock' })
         if (reviewDraft(atlas, data, draft, now).kind === 'refused') return
         const change = changeOf(data, runner, answered(data, draft))
         const changed = withSightingChange(data, change)

@@ -6,9 +6,16 @@ import { reviewSighting, type Entry, type SightingReview } from './sightingRevie
 import type { Instant } from './time'
 
 /** A spot or a timing mark. */
-export interface CoursePlace {
+interface CoursePlace {
   id: string
   courseMeters: number
+}
+
+/** What the spectator reports. */
+export interface Report {
+  place: CoursePlace
+  seenAt: Instant
+  entry: Entry
 }
 
 export interface SightingDraft {
@@ -24,10 +31,10 @@ export interface SightingDraft {
 
 export function draftOf(
   runner: Runner,
-  { id: spotId, courseMeters }: CoursePlace,
-  { id, seenAt }: Pick<Sighting, 'id' | 'seenAt'>,
-  entry: Entry,
+  id: string,
+  { place, seenAt, entry }: Report,
 ): SightingDraft {
+  const { id: spotId, courseMeters } = place
   const sighting = { id, runnerId: runner.id, spotId, courseMeters, seenAt }
   return { sighting, entry, runner, dropped: [] }
 }

@@ -36,6 +36,9 @@ const MOVED_ON_AFTER = 10 * MINUTE
 
 const CANCEL: Option = { label: 'Cancel', value: null }
 
+const placeAndTime = (atlas: Atlas, format: Format, sighting: Sighting): string =>
+  `${sightingPlaceName(atlas, sighting)} at ${format.clock(sighting.seenAt)}`
+
 /** The first choice is the obvious way out. */
 const ledByFirst = (choices: Option[]): Option[] =>
   choices.map((choice, index) => (index === 0 ? { ...choice, tone: 'accent' } : choice))
@@ -68,19 +71,18 @@ function replacePrompt({ atlas, format, draft }: Asking, old: Sighting): Prompt 
 
 function orderPrompt({ atlas, format, draft }: Asking, conflicts: Sighting[]): Prompt {
   const { sighting, runner, dropped } = draft
-  const placeAndTime = (each: Sighting): string =>
-    `${sightingPlaceName(atlas, each)} at ${format.clock(each.seenAt)}`
   const isBehind = conflicts.some(({ courseMeters }) => courseMeters > sighting.courseMeters)
   const reason = isBehind
     ? 'comes earlier on the course, so its time should be earlier'
     : 'comes later on the course, so its time should be later'
+  const others = conflicts.map((each) => placeAndTime(atlas, format, each))
   const [only, ...more] = conflicts
   const what =
     only && more.length === 0 ? `the ${sightingLabel(atlas, only)}` : `those ${conflicts.length}`
   return {
     title: 'These times are out of order',
     message:
-      `You have ${runner.name} at ${formatList(conflicts.map(placeAndTime))}. ` +
+      `You have ${runner.name} at ${formatList(others)}. ` +
       `${sightingPlaceName(atlas, sighting)} ${reason}, but it's ${format.clock(sighting.seenAt)}.`,
     choices: ledByFirst([
       ...anotherSpot(draft),
@@ -98,7 +100,7 @@ function laterWavePrompt({ atlas, format, draft }: Asking, wave: Wave): Prompt {
   return {
     title: `Did ${runner.name} start in a later wave?`,
     message:
-      `From a start at ${format.clock(start)} that's ${paceFrom(start)}, far off their goal of ` +
+      `${placeAndTime(atlas, format, sighting)} means ${paceFrom(start)}, far off their goal of ` +
       `${format.pace(goalPace(runner.goalSeconds))}. From ${wave.label} it's ${paceFrom(wave.startTime)}.`,
     choices: ledByFirst([
       {
@@ -106,20 +108,20 @@ function laterWavePrompt({ atlas, format, draft }: Asking, wave: Wave): Prompt {
         value: { ...draft, runner: { ...runner, waveId: wave.id, startOverride: null } },
       },
       { label: 'Set a custom start', value: 'custom-start' },
-      { label: `No, keep ${format.clock(start)}`, value: { ...draft, keepsStart: true } },
+      { label: `No, keep the ${format.clock(start)} start`, value: { ...draft, keepsStart: true } },
+      ...anotherSpot(draft),
       CANCEL,
     ]),
   }
 }
 
 function oddPacePrompt({ atlas, format, draft }: Asking, { pace, verdict }: OddPace): Prompt {
-  const { sighting } = draft
   const comparison = verdict === 'fast' ? 'faster than the world record' : 'slower than a walk'
   const save: Option = { label: 'Save anyway', value: { ...draft, keepsPace: true } }
   return {
     title: `That pace looks too ${verdict}`,
     message:
-      `${sightingPlaceName(atlas, sighting)} at ${format.clock(sighting.seenAt)} means a stretch at ` +
+      `${placeAndTime(atlas, format, draft.sighting)} means a stretch at ` +
       `${format.pace(pace)}, ${comparison}. Check the place and the time.`,
     choices: ledByFirst(
       draft.entry === 'tapped'

@@ -25,8 +25,8 @@ export interface OddPace {
 
 type Refusal = 'before-start' | 'future'
 
-/** Whether the time is that of a tap, or was entered afterwards. */
-export type Entry = 'tapped' | 'entered'
+/** How the time was given: by a tap, or afterwards as a clock time or an elapsed time. */
+export type Entry = 'tapped' | 'clock' | 'elapsed'
 
 export type SightingReview =
   | { kind: 'refused'; reason: Refusal }
@@ -106,7 +106,9 @@ export function reviewSighting(
     kind: 'allowed',
     replaces,
     conflicts: others.filter((other) => other !== replaces && !kept.includes(other)),
-    laterWave: kept.length === 0 ? betterWave(atlas, runner, candidate) : null,
+    // An elapsed time is the same from any start, so it says nothing about the wave.
+    laterWave:
+      kept.length === 0 && entry !== 'elapsed' ? betterWave(atlas, runner, candidate) : null,
     oddPace:
       oddPaceBetween(before[before.length - 1] ?? start, candidate) ??
       oddPaceBetween(candidate, after[0]),

@@ -10,13 +10,12 @@ import {
   changeOf,
   draftOf,
   reviewDraft,
-  type CoursePlace,
+  type Report,
   type SightingDraft,
 } from '@/domain/sightingDraft'
 import { nextPrompt, type Reply } from '@/domain/sightingPrompts'
 import { confirmationOf, refusalMessage, sightingLabel } from '@/domain/sightingWords'
 import { situationOf } from '@/domain/situation'
-import type { Instant } from '@/domain/time'
 import { confirmByTouch } from '@/services/haptics'
 import { newId } from '@/services/ids'
 import { tick } from '@/stores/clockStore'
@@ -32,7 +31,7 @@ interface SightingActions {
   /** Records the present instant, however long its questions take to answer. */
   sawThemAt: (spot: Spot) => void
   /** Adds a sighting or, given an id, changes that one. Resolves to whether it was saved. */
-  save: (place: CoursePlace, seenAt: Instant, id?: string) => Promise<boolean>
+  save: (report: Report, id?: string) => Promise<boolean>
   remove: (sighting: Sighting) => void
 }
 
@@ -60,9 +59,10 @@ async function draftAfter(
   draft: SightingDraft,
 ): Promise<SightingDraft | null> {
   if (reply === 'another-spot') {
-    const spot = await askForSpot(draft)
+    const { id, seenAt } = draft.sighting
+    const place = await askForSpot(draft)
     // The answers so far were about the wrong spot, so none carries over.
-    return spot && draftOf(runner, spot, draft.sighting, draft.entry)
+    return place && draftOf(runner, id, { place, seenAt, entry: draft.entry })
   }
   if (reply === 'custom-start') {
     const startOverride = await askForStart(draft)
@@ -117,11 +117,13 @@ export function useSightingActions(runner: Runner): SightingActions {
   const format = useFormat()
   return useMemo(
     () => ({
-      sawThemAt: (spot) =>
-        void recordTap(format, draftOf(runner, spot, { id: newId(), seenAt: tick() }, 'tapped')),
-      save: async (place, seenAt, id = newId()) =>
-        (await record(format, runner, draftOf(runner, place, { id, seenAt }, 'entered'))) ===
-        'saved',
+      sawThemAt: (place) =>
+        void recordTap(
+          format,
+          draftOf(runner, newId(), { place, seenAt: tick(), entry: 'tapped' }),
+        ),
+      save: async (report, id = newId()) =>
+        (await record(format, runner, draftOf(runner, id, report))) === 'saved',
       remove: (sighting) =>
         commit(format, runner, { runnerId: runner.id, added: [], removed: [sighting] }),
     }),

@@ -164,7 +164,7 @@ describe('a first sighting that fits a later wave', () => {
   })
 
   it('keeps the start when told to', async () => {
-    await tap('No, keep 9:45 AM')
+    await tap('No, keep the 9:45 AM start')
     expect(currentData().runners).toEqual([aRunner()])
     expect(saved()).toEqual({ 'sunset-park': at('11:09') })
   })

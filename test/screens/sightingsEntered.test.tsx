@@ -117,6 +117,18 @@ describe('an official split', () => {
     expect(screen.getByLabelText('Time')).toHaveDisplayValue('')
   })
 
+  it('suggests a later wave for a late clock time, but not for a slow elapsed time', async () => {
+    await openDashboard('11:45')
+    await typeSplit('10k', '11:17 am')
+    await tap('Save split')
+    expectText('Did Maya start in a later wave?')
+    await tap('Cancel')
+    type('Time', '1:32:00')
+    await tap('Elapsed time', 'radio')
+    await tap('Save split')
+    expect(saved()).toEqual({ 'split-10000': at('11:17') })
+  })
+
   it('says what is wrong with each field', async () => {
     await openDashboard('11:45')
     await typeSplit('27', '')

@@ -3,9 +3,8 @@ import { useEffect, type ReactNode } from 'react'
 import { Button, Sheet } from '@/components/shared'
 import { spotById } from '@/data/spots'
 import type { RunnerPlan } from '@/domain/plan'
-import type { CoursePlace } from '@/domain/sightingDraft'
+import type { Report } from '@/domain/sightingDraft'
 import { BLANK_SPLIT } from '@/domain/splitEntry'
-import type { Instant } from '@/domain/time'
 import { useFeedback } from '@/hooks/useFeedback'
 import { useSightingActions } from '@/hooks/useSightingActions'
 import { SightingForm } from './SightingForm'
@@ -29,9 +28,9 @@ export function EntrySheet({ plan, request, onClose, ...typing }: EntrySheetProp
   // An earlier Undo could take away the very sighting that is being edited.
   useEffect(() => dismissToast(), [dismissToast])
 
-  async function handleSave(place: CoursePlace, seenAt: Instant): Promise<void> {
-    const isChanged = place.id !== sighting?.spotId || seenAt !== sighting.seenAt
-    if (isChanged && !(await save(place, seenAt, sighting?.id))) return
+  async function handleSave(report: Report): Promise<void> {
+    const isChanged = report.place.id !== sighting?.spotId || report.seenAt !== sighting.seenAt
+    if (isChanged && !(await save(report, sighting?.id))) return
     if (request.kind === 'split') typing.onUnsaved(BLANK_SPLIT)
     onClose()
   }

@@ -61,7 +61,7 @@ export function SightingForm({
       <Button
         label="Save sighting"
         disabled={Boolean(error)}
-        onPress={() => onSave(spot, seenAt)}
+        onPress={() => onSave({ place: spot, seenAt, entry: 'clock' })}
       />
     </>
   )

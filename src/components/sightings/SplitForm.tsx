@@ -66,7 +66,7 @@ export function SplitForm({
 
   function handleSave(): void {
     setTried(true)
-    if (split) onSave(split, split.seenAt)
+    if (split) onSave({ place: split, seenAt: split.seenAt, entry: entry.timeKind })
   }
 
   const markError = hasTried && mark.kind !== 'mark' ? mark.message : undefined

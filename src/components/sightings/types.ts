@@ -1,8 +1,7 @@
 import type { Spot } from '@/domain/atlas'
 import type { RunnerPlan } from '@/domain/plan'
 import type { Sighting } from '@/domain/records'
-import type { CoursePlace } from '@/domain/sightingDraft'
-import type { Instant } from '@/domain/time'
+import type { Report } from '@/domain/sightingDraft'
 
 export type SightingRequest =
   { kind: 'edit'; sighting: Sighting } | { kind: 'add'; spot: Spot } | { kind: 'split' }
@@ -11,5 +10,5 @@ export interface FormProps {
   plan: RunnerPlan
   /** The one being edited. */
   sighting: Sighting | undefined
-  onSave: (place: CoursePlace, seenAt: Instant) => void
+  onSave: (report: Report) => void
 }
