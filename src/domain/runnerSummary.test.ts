@@ -44,6 +44,8 @@ it('says when to be there on the way, and how long to watch at the spot', () => 
     timeLabel: 'Be there by',
     time: '11:20',
   })
+  const overdue = summaryOf({ whereabouts: { heading } }, at('11:21'))
+  expect(overdue.timeLabel).toBe('Watch until')
 
   const there = { whereabouts: { checkIn: { spotId, at: at('11:16') } } }
   const { passing } = planOf(someData(there), at('11:36')).hero.target

@@ -2,6 +2,7 @@
 import { present } from '@/utils/lists'
 import { finishRange, hasFinished, meetingRange } from './forecast'
 import { formatDate, formatDuration, formatMinutes, type ClockParts, type Format } from './format'
+import type { Target } from './hero'
 import type { RunnerPlan } from './plan'
 import type { SpotPlan } from './spotPlan'
 import { ceilMinute, isRaceDay, minutesUntil, roundMinute, SECOND } from './time'
@@ -21,6 +22,14 @@ export interface RunnerSummary extends Partial<ClockParts> {
 
 function spotWords({ spot, passing }: SpotPlan, format: Format): { title: string; detail: string } {
   return { title: spot.name, detail: format.range(present(passing, 'range of a spot ahead')) }
+}
+
+function watchWords({ passing, mayBeLate }: Target, format: Format): Partial<RunnerSummary> {
+  return {
+    timeLabel: 'Watch until',
+    ...format.clockParts(ceilMinute(passing.watchUntil)),
+    note: mayBeLate ? 'May be running late' : undefined,
+  }
 }
 
 function finishedSummary({ runner, progress, now }: RunnerPlan, format: Format): RunnerSummary {
@@ -57,20 +66,21 @@ export function summarizeRunner(plan: RunnerPlan, format: Format): RunnerSummary
         note,
       }
     }
-    case 'on-the-way':
+    case 'on-the-way': {
+      const { beThereBy } = hero.target.journey
       return {
         label: 'On your way',
         ...spotWords(hero.target, format),
-        timeLabel: 'Be there by',
-        ...format.clockParts(hero.target.journey.beThereBy),
+        ...(minutesUntil(beThereBy, now) < 0
+          ? watchWords(hero.target, format)
+          : { timeLabel: 'Be there by', ...format.clockParts(beThereBy) }),
       }
+    }
     case 'at-spot':
       return {
         label: 'Stay here',
         ...spotWords(hero.target, format),
-        timeLabel: 'Watch until',
-        ...format.clockParts(ceilMinute(hero.target.passing.watchUntil)),
-        note: hero.target.mayBeLate ? 'May be running late' : undefined,
+        ...watchWords(hero.target, format),
       }
     case 'leave': {
       const { leaveBy } = hero.target.journey

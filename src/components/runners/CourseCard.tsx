@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 import { CourseMap } from '@/components/map'
-import { Badge, Card, Row } from '@/components/shared'
-import { space } from '@/constants/theme'
+import { Card, Text } from '@/components/shared'
+import { radius, space } from '@/constants/theme'
 import { formatCount } from '@/domain/format'
 import { estimatedMeters } from '@/domain/pace'
 import type { RunnerPlan } from '@/domain/plan'
 import { daysUntilRace, nextRaceYear } from '@/domain/time'
 import { useNow } from '@/hooks/useClock'
+import { themedStyles } from '@/hooks/useColors'
 
 interface CourseCardProps {
   plans: readonly RunnerPlan[]
@@ -17,6 +17,7 @@ interface CourseCardProps {
 
 /** The next race's course, with everyone who has started where they should be by now. */
 export function CourseCard({ plans, children }: CourseCardProps): ReactNode {
+  const styles = useStyles()
   const now = useNow()
   const raceYear = nextRaceYear(now)
   const started = plans.flatMap(({ runner, progress }, colorIndex) =>
@@ -29,14 +30,22 @@ export function CourseCard({ plans, children }: CourseCardProps): ReactNode {
   return (
     <Card flush>
       <CourseMap raceYear={raceYear} runners={started} />
-      <Row style={styles.caption}>
-        <Badge variant="outline" label={started.length > 0 ? 'Estimated positions' : countdown} />
-      </Row>
+      <Text variant="small" maxFontSizeMultiplier={1.2} style={styles.caption}>
+        {started.length > 0 ? 'Estimated positions' : countdown}
+      </Text>
       {children}
     </Card>
   )
 }
 
-const styles = StyleSheet.create({
-  caption: { position: 'absolute', top: space.sm, left: space.sm },
-})
+const useStyles = themedStyles((colors) => ({
+  caption: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderBottomRightRadius: radius.md,
+    backgroundColor: colors.card,
+  },
+}))

@@ -28,7 +28,7 @@ export const RunnerCard = memo(function RunnerCard({
   const facts = [
     waveOf(atlas, runner).label,
     format.clock(startOf(atlas, runner)),
-    `goal\u00a0${formatDuration(runner.goalSeconds)}`,
+    `goal ${formatDuration(runner.goalSeconds)}`,
   ]
   return (
     <SwipeToDelete onPress={() => onOpen(runner.id)} onDelete={() => deleteRunner(runner)}>
@@ -38,7 +38,7 @@ export const RunnerCard = memo(function RunnerCard({
           <Column grow>
             <Text variant="heading">{runner.name}</Text>
             <Text variant="caption" tone="quiet">
-              {facts.join(' · ')}
+              {facts.map((fact) => fact.replaceAll(' ', '\u00a0')).join(' · ')}
             </Text>
           </Column>
           <Icon icon={ChevronRight} />
