@@ -1,15 +1,18 @@
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState, type ReactNode } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
+import { AlertBanner } from '@/components/alerts/AlertBanner'
 import { RehearsalBar } from '@/components/rehearsal/RehearsalBar'
 import { CrashScreen } from '@/components/shell/CrashScreen'
 import { Shell } from '@/components/shell/Shell'
 import { StorageNotice } from '@/components/shell/StorageNotice'
+import { useAlertTaps, useAlertWatch } from '@/hooks/useAlertWatch'
 import { useAppFonts } from '@/hooks/useAppFonts'
 import { useRunningClock } from '@/hooks/useClock'
 import { useLocationWatch } from '@/hooks/useLocation'
 import { useSettings } from '@/hooks/useSettings'
 import { useLoadedData } from '@/hooks/useStorage'
+import { openRunner } from '@/navigation/openRunner'
 import { RootNavigator } from '@/navigation/RootNavigator'
 
 void SplashScreen.preventAutoHideAsync()
@@ -41,6 +44,7 @@ function LoadedApp({ startAtHome }: { startAtHome: boolean }): ReactNode {
       <Watchers />
       <StorageNotice />
       <RehearsalBar />
+      <AlertBanner onOpen={openRunner} />
       <RootNavigator onboarded={onboarded} startAtHome={startAtHome} />
     </>
   )
@@ -50,5 +54,7 @@ function LoadedApp({ startAtHome }: { startAtHome: boolean }): ReactNode {
 function Watchers(): null {
   useRunningClock()
   useLocationWatch()
+  useAlertWatch()
+  useAlertTaps(openRunner)
   return null
 }

@@ -86,6 +86,8 @@ export const notificationSchema = z.object({
   runnerId: id,
   kind: z.enum(['leave', 'finish']),
   fireAt: instant,
+  /** The leave time that it announces. */
+  leaveBy: z.optional(instant),
 })
 
 export type BibColor = (typeof BIB_COLORS)[number]

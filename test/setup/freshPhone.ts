@@ -6,8 +6,8 @@ import { randomUUID } from 'expo-crypto'
 import { getCalendars } from 'expo-localization'
 import * as Location from 'expo-location'
 import * as Network from 'expo-network'
-import * as Notifications from 'expo-notifications'
 import { useFeedbackStore } from '@/stores/feedbackStore'
+import { notificationCenter } from '../standin/notificationCenter'
 
 const RACE_MORNING = Date.parse('2027-11-07T10:43-05:00')
 const NOT_ASKED = { status: 'undetermined', granted: false, canAskAgain: true }
@@ -28,11 +28,7 @@ function answerAsANewPhone() {
   answer(Network.useNetworkState, () => ONLINE)
   answer(Network.getNetworkStateAsync, async () => ONLINE)
   answer(Network.addNetworkStateListener, subscription)
-  answer(Notifications.getPermissionsAsync, async () => NOT_ASKED)
-  answer(Notifications.requestPermissionsAsync, async () => GRANTED)
-  answer(Notifications.scheduleNotificationAsync, async ({ identifier }) => identifier)
-  answer(Notifications.getAllScheduledNotificationsAsync, async () => [])
-  answer(Notifications.addNotificationResponseReceivedListener, subscription)
+  notificationCenter.reset()
 }
 
 // Some stores ask the phone as they are imported.

@@ -67,6 +67,8 @@ jest.mock('expo-notifications', () => ({
     'scheduleNotificationAsync',
     'cancelScheduledNotificationAsync',
     'getAllScheduledNotificationsAsync',
+    'getPresentedNotificationsAsync',
+    'dismissNotificationAsync',
     'addNotificationResponseReceivedListener',
     'getLastNotificationResponse',
     'clearLastNotificationResponse',

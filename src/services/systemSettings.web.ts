@@ -1,0 +1,5 @@
+import type { SystemSettings } from './systemSettings'
+
+export function systemSettings(): SystemSettings {
+  return { openApp: null, openExactAlarms: null }
+}

@@ -1,0 +1,75 @@
+// When alerts are worked out again. Each function starts watching, and gives the way to stop.
+import { shallow } from 'zustand/shallow'
+import { MINUTE } from '@/domain/time'
+import { reconciler, rehearseAlerts } from './alertStore'
+import { useClockStore } from './clockStore'
+import type { DataState } from './dataKeeper'
+import { keeper, useData } from './dataStore'
+import { useDeviceStore } from './deviceStore'
+
+/** Milliseconds for the screen to answer a tap before any alert is worked out. */
+export const PAINT_FIRST = 200
+
+interface Deferred {
+  request: () => void
+  /** Runs a waiting job at once. */
+  flush: () => void
+}
+
+function deferred(job: () => unknown): Deferred {
+  let timer: ReturnType<typeof setTimeout> | null = null
+  const flush = (): void => {
+    if (timer === null) return
+    clearTimeout(timer)
+    timer = null
+    job()
+  }
+  return { request: () => void (timer ??= setTimeout(flush, PAINT_FIRST)), flush }
+}
+
+/** Leaves out the ledger, which the reconciler writes itself. */
+const inputsOf = ({ data, problem }: DataState): object => ({
+  ...data,
+  notifications: null,
+  isUnread: problem === 'read-failed',
+})
+
+export function followRealDay(): () => void {
+  const { request, flush } = deferred(() => reconciler.reconcile())
+  const stopData = keeper.store.subscribe((state, before) => {
+    if (!shallow(inputsOf(state), inputsOf(before))) request()
+  })
+  const stopDevice = useDeviceStore.subscribe(request)
+
+  // Every alert is due on a whole minute.
+  let timer: ReturnType<typeof setTimeout>
+  const awaitMinute = (): void => {
+    timer = setTimeout(onTheMinute, MINUTE - (Date.now() % MINUTE))
+  }
+  const onTheMinute = (): void => {
+    awaitMinute()
+    void reconciler.reconcile()
+  }
+  awaitMinute()
+
+  return () => {
+    stopData()
+    stopDevice()
+    clearTimeout(timer)
+    // The phone may be locked the instant after a tap.
+    flush()
+  }
+}
+
+export function followRehearsal(): () => void {
+  const { request, flush } = deferred(rehearseAlerts)
+  const stopClock = useClockStore.subscribe(request)
+  const stopData = useData.subscribe(request)
+  request()
+  return () => {
+    stopClock()
+    stopData()
+    request()
+    flush()
+  }
+}
