@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { Badge, Column, Divider, Metric, Row, Text, type Surface } from '@/components/shared'
+import { Badge, Column, Divider, Metric, Row, Text } from '@/components/shared'
 import { space } from '@/constants/theme'
 import { formatDate, formatMinutes, type Format } from '@/domain/format'
 import type { Runner } from '@/domain/records'
@@ -8,29 +8,12 @@ import { shortSide } from '@/domain/sideWords'
 import type { SpotPlan } from '@/domain/spotPlan'
 import { isSameDay, type Instant } from '@/domain/time'
 import { useFormat, useIsAwayFromNewYork } from '@/hooks/useFormat'
+import { badgeOf } from './stateBadges'
 
 interface SpotTimesProps {
   spotPlan: SpotPlan
   runner: Runner
   now: Instant
-}
-
-function badgeOf(spotPlan: SpotPlan): { label: string; variant: Surface } | null {
-  const { state, presence, missed, mayBeLate } = spotPlan
-  switch (state) {
-    case 'seen':
-      return { label: 'Seen', variant: 'accent' }
-    case 'passed':
-      return { label: missed ? 'Missed' : 'Passed', variant: 'quiet' }
-    case 'too late':
-      return { label: 'Too late', variant: 'warning' }
-    case 'ahead':
-      return null
-    case 'reachable':
-      if (mayBeLate) return { label: 'May be running late', variant: 'warning' }
-      if (!presence) return { label: 'Reachable', variant: 'tint' }
-      return { label: presence === 'here' ? 'You are here' : 'On your way', variant: 'tint' }
-  }
 }
 
 function leaving(
@@ -50,7 +33,6 @@ export function SpotTimes({ spotPlan, runner, now }: SpotTimesProps): ReactNode 
   const format = useFormat()
   const isAway = useIsAwayFromNewYork()
   const { spot, state, sighting, passing } = spotPlan
-  const badge = badgeOf(spotPlan)
   const leave = leaving(spotPlan, format)
 
   let lead = `${runner.name} is past this spot`
@@ -69,7 +51,7 @@ export function SpotTimes({ spotPlan, runner, now }: SpotTimesProps): ReactNode 
           <Text variant="control" tone="accent">
             {lead}
           </Text>
-          {badge && <Badge {...badge} />}
+          <Badge {...badgeOf(spotPlan)} />
         </Row>
         {!!time && <Text variant="figure">{time}</Text>}
         {passing && state !== 'passed' && (
