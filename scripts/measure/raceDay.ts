@@ -23,7 +23,8 @@ function follow(days: Day[], name: keyof typeof HABITS): { missed: number; sight
     spot.name,
     tripFigures(trips.filter((trip) => trip.spot === spot)),
   ])
-  console.log(`${name}: ${sightings.toFixed(2)} sightings a day`)
+  const misses = trips.length - countSightings(trips)
+  console.log(`${name}: ${sightings.toFixed(2)} sightings a day, and ${misses} trips that miss`)
   console.table({
     ...Object.fromEntries(bySpot),
     'All with a leave time': tripFigures(trips),
@@ -44,10 +45,10 @@ const source = sourceFolder()
 const timetable = readTimetable(source, process.argv[3])
 const { heldOut } = readField(source, 2021)
 
-const { missed, gain } = compare(
-  'Goal from the first 10K',
-  raceDays(heldOut, timetable, SCENARIOS.D.goalSeconds),
-)
+const days = raceDays(heldOut, timetable, SCENARIOS.D.goalSeconds)
+const { missed, gain } = compare('Goal from the first 10K', days)
+const obedient = follow(days, 'obedient')
+console.log(`${percent(obedient.missed)}% of trips miss when every alert is obeyed.\n`)
 compare(
   'Cross-check, goal from the finish time',
   raceDays(heldOut.slice(0, CROSS_CHECK_RUNNERS), timetable, SCENARIOS.D2.goalSeconds),
@@ -57,5 +58,9 @@ if (missed > MOST_MISSED || gain < LEAST_GAIN) {
   console.error(
     `At most ${percent(MOST_MISSED)}% may miss, with ${LEAST_GAIN} times the sightings.`,
   )
+  process.exitCode = 1
+}
+if (obedient.missed > missed) {
+  console.error('Obeying every alert must miss no more runners.')
   process.exitCode = 1
 }

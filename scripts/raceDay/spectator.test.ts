@@ -54,6 +54,14 @@ describe('the simulated spectator', () => {
     expect(outcomes(aDay({ minutesBehind: 18 })).slice(0, 2)).toEqual(['10000 late', '25000 seen'])
   })
 
+  it('who obeys every alert sets off a lead early, and sees no fewer', () => {
+    expect(outcomes(aDay({ trainDelay: 10 }), HABITS.obedient)[0]).toBe('10000 seen')
+    for (let minutesBehind = 0; minutesBehind <= 30; minutesBehind++) {
+      const seen = (habits) => countSightings(spectate(course, aDay({ minutesBehind }), habits))
+      expect(seen(HABITS.obedient)).toBeGreaterThanOrEqual(seen(HABITS.cheerstop))
+    }
+  })
+
   it('heads to the finish area when nothing is in reach, which is not a timed trip', () => {
     const visits = spectate(straightCourse([10_000, 40_000]), aDay(), HABITS.cheerstop)
     expect(visits.at(-1)).toMatchObject({ outcome: 'early', hadLeaveTime: false })

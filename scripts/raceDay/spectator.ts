@@ -1,4 +1,5 @@
 // A spectator who does just what the hero card says, from the morning to the finish.
+import { departuresOf } from '@/domain/alerts/departures'
 import type { Atlas, Spot } from '@/domain/atlas'
 import { withSightings } from '@/domain/edits/sightings'
 import { withMiss } from '@/domain/edits/stops'
@@ -16,10 +17,15 @@ const MORNING = { hour: 7, minute: 0 }
 interface Habits {
   allowances: boolean
   givesUpAt: (passing: Passing) => Instant
+  /** Sets off the moment that a leave alert comes, even from the curb. */
+  obeysAlerts?: boolean
 }
 
+const cheerstop: Habits = { allowances: true, givesUpAt: ({ watchUntil }) => watchUntil }
+
 export const HABITS = {
-  cheerstop: { allowances: true, givesUpAt: ({ watchUntil }) => watchUntil },
+  cheerstop,
+  obedient: { ...cheerstop, obeysAlerts: true },
   plain: { allowances: false, givesUpAt: ({ latest }) => latest + 10 * MINUTE },
 } satisfies Record<string, Habits>
 
@@ -40,7 +46,8 @@ export interface Visit {
   minutesAtCurb: number
 }
 
-export function spectate(atlas: Atlas, day: Day, { allowances, givesUpAt }: Habits): Visit[] {
+export function spectate(atlas: Atlas, day: Day, habits: Habits): Visit[] {
+  const { allowances, givesUpAt, obeysAlerts } = habits
   const { runner } = day
   const visits: Visit[] = []
   const settings = { ...FRESH_DATA.settings, allowances }
@@ -48,10 +55,17 @@ export function spectate(atlas: Atlas, day: Day, { allowances, givesUpAt }: Habi
   let data = withPickedStation({ ...FRESH_DATA, settings }, atlas, day.stationId, now, 'off')
   let hadLeaveTime = true
 
+  function calledAwayAt(): Instant {
+    if (!obeysAlerts) return Infinity
+    const situation = situationOf(atlas, data, now, 'off')
+    const departures = departuresOf(atlas, situation, [planRunner(atlas, situation, runner)])
+    return Math.min(...departures.map(({ fireAt }) => fireAt))
+  }
+
   function watch({ spot, passing }: Move): void {
     const stop = { runnerId: runner.id, spotId: spot.id }
     const seenAt = day.passesAt(spot)
-    const until = Math.max(now, givesUpAt(passing))
+    const until = Math.max(now, Math.min(givesUpAt(passing), calledAwayAt()))
     const isSeen = now <= seenAt && seenAt <= until
     const doneAt = isSeen ? seenAt : until
     const miss = seenAt < now ? 'early' : 'late'
@@ -67,11 +81,13 @@ export function spectate(atlas: Atlas, day: Day, { allowances, givesUpAt }: Habi
     const { hero } = planRunner(atlas, situationOf(atlas, data, now, 'off'), runner)
     switch (hero.kind) {
       case 'leave':
-      case 'finish-area':
+      case 'finish-area': {
         hadLeaveTime = hero.kind === 'leave'
-        if (now < hero.target.journey.leaveBy) now = hero.target.journey.leaveBy
+        const leavesAt = Math.min(hero.target.journey.leaveBy, calledAwayAt())
+        if (now < leavesAt) now = leavesAt
         else data = withHeading(data, runner.id, hero.target, now)
         break
+      }
       case 'on-the-way':
         now = day.arrivesAt(hero.target, now)
         data = withCheckIn(data, hero.target.spot.id, now)

@@ -1,6 +1,6 @@
 // Makes the system's alerts equal to the wanted ones, one pass at a time.
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import { hasFired, withEntry, withoutEntry } from '@/domain/alerts/ledger'
+import { hasFired, withEntry, withoutEntryAfter } from '@/domain/alerts/ledger'
 import { nextSteps, type Step } from '@/domain/alerts/steps'
 import type { RunnerAlert } from '@/domain/alerts/types'
 import { NOBODY, type WantedAlerts } from '@/domain/alerts/wanted'
@@ -120,20 +120,20 @@ export class AlertReconciler {
         .filter((runnerId) => isGone(data, runnerId))
         .map((runnerId) => this.notifier.cancelForRunner(runnerId)),
       // When the system will not say what it holds, only what is due cannot wait.
-      ...steps.filter(({ kind }) => isKnown || kind === 'show').map((step) => this.take(step)),
+      ...steps.filter(({ kind }) => isKnown || kind === 'show').map((step) => this.take(step, now)),
     ]
     await Promise.all(calls.map(succeeds))
     return isKnown && inTray !== null && calls.length === 0
   }
 
   /** The ledger changes only once the system has done its part. */
-  private async take(step: Step): Promise<void> {
+  private async take(step: Step, now: Instant): Promise<void> {
     if (step.kind === 'cancel') {
       await this.notifier.cancel(step.id)
-      this.keeper.change((data) => withoutEntry(data, step.id))
+      this.keeper.change((data) => withoutEntryAfter(data, step.id, step.firedUntil))
     } else {
       await (step.kind === 'show' ? this.show(step.alert) : this.send(step.alert))
-      this.keeper.change((data) => withEntry(data, step.alert))
+      this.keeper.change((data) => withEntry(data, step.alert, now))
     }
   }
 

@@ -52,7 +52,9 @@ function replaceRehearsalBanners(ids: readonly string[], added: readonly RunnerA
 export function dismissBanners(alerts: readonly RunnerAlert[]): void {
   const ids = alerts.map(({ id }) => id)
   if (!isRehearsing()) return reconciler.dismiss(ids)
-  edit((data, now) => alerts.map((alert) => ({ ...alert, fireAt: now })).reduce(withEntry, data))
+  edit((data, now) =>
+    alerts.reduce((noted, alert) => withEntry(noted, { ...alert, fireAt: now }, now), data),
+  )
   replaceRehearsalBanners(ids, [])
 }
 

@@ -62,6 +62,7 @@ jest.mock('expo-notifications', () => ({
   ...mockFunctions(
     'setNotificationHandler',
     'setNotificationChannelAsync',
+    'getNotificationChannelAsync',
     'getPermissionsAsync',
     'requestPermissionsAsync',
     'scheduleNotificationAsync',
@@ -73,6 +74,6 @@ jest.mock('expo-notifications', () => ({
     'getLastNotificationResponse',
     'clearLastNotificationResponse',
   ),
-  AndroidImportance: { HIGH: 6, MAX: 7 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
 }))

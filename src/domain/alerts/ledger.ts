@@ -8,24 +8,24 @@ export const NEW_TRIP_GAP = 15 * MINUTE
 
 export function hasFired(
   ledger: UserData['notifications'],
-  alert: ScheduledNotification,
+  { id, leaveBy }: ScheduledNotification,
   now: Instant,
 ): boolean {
-  const entry = ledger.find(({ id }) => id === alert.id)
-  if (!entry || entry.fireAt > now) return false
-  return !alert.leaveBy || !entry.leaveBy || alert.leaveBy - entry.leaveBy < NEW_TRIP_GAP
+  const isSameTrip = (entry: ScheduledNotification): boolean =>
+    !leaveBy || !entry.leaveBy || leaveBy - entry.leaveBy < NEW_TRIP_GAP
+  return ledger.some((entry) => entry.id === id && entry.fireAt <= now && isSameTrip(entry))
 }
 
-/** Like `withEntry`, it gives the same data when nothing changes, so that nothing is written. */
-export function withoutEntry(data: UserData, id: string): UserData {
-  const notifications = data.notifications.filter((entry) => entry.id !== id)
-  return notifications.length < data.notifications.length ? { ...data, notifications } : data
+/** Gives the same data when there is no such entry, so that nothing is written. */
+export function withoutEntryAfter(data: UserData, id: string, after: Instant): UserData {
+  const kept = data.notifications.filter((entry) => entry.id !== id || entry.fireAt <= after)
+  return kept.length < data.notifications.length ? { ...data, notifications: kept } : data
 }
 
-/** A runner who was deleted while the system was at work leaves no entry. */
-export function withEntry(data: UserData, alert: ScheduledNotification): UserData {
+/** Replaces the entry that has not fired. A runner who has since been deleted gets none. */
+export function withEntry(data: UserData, alert: ScheduledNotification, now: Instant): UserData {
   const { id, runnerId, kind, fireAt, leaveBy } = alert
   if (!data.runners.some((runner) => runner.id === runnerId)) return data
-  const others = withoutEntry(data, id).notifications
+  const others = withoutEntryAfter(data, id, now).notifications
   return { ...data, notifications: [...others, { id, runnerId, kind, fireAt, leaveBy }] }
 }

@@ -11,7 +11,9 @@ const IMMINENT = 5 * SECOND
 const OVERDUE = 20 * SECOND
 
 export type Step =
-  { kind: 'cancel'; id: string } | { kind: 'schedule' | 'show'; alert: RunnerAlert }
+  /** The ledger's entries up to `firedUntil` are earlier trips, and stay. */
+  | { kind: 'cancel'; id: string; firedUntil: Instant }
+  | { kind: 'schedule' | 'show'; alert: RunnerAlert }
 
 export interface SystemState {
   pending: readonly PendingAlert[]
@@ -54,8 +56,12 @@ export function nextSteps(
     .slice(0, Math.max(0, capacity - pending.length))
   const due = owed.filter((alert) => isDue(alert) && !booked.has(alert.id))
 
+  const cancel = (id: string): Step => {
+    const heldFor = held.get(id)?.fireAt ?? Infinity
+    return { kind: 'cancel', id, firedUntil: Math.min(now, heldFor - 1) }
+  }
   return [
-    ...[...booked].filter((id) => !kept.has(id)).map((id): Step => ({ kind: 'cancel', id })),
+    ...[...booked].filter((id) => !kept.has(id)).map(cancel),
     ...due.map((alert): Step => ({ kind: 'show', alert: { ...alert, fireAt: now } })),
     ...[...moved, ...added].map((alert): Step => ({ kind: 'schedule', alert })),
   ]

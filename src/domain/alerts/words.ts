@@ -35,15 +35,14 @@ function firstStep(atlas: AlertAtlas, move: Move): string {
 
 export function leaveWords(atlas: AlertAtlas, departure: Departure, format: Format): AlertWords {
   const { runner, spot, passing, journey, alsoSees, misses } = departure
-  const sentences = [
-    misses.length > 0 && `If you leave, you may miss ${someNames(misses)}.`,
-    `Due at ${spot.name} ${format.range(passing)}.`,
-    firstStep(atlas, departure),
-  ]
+  const opening =
+    misses.length > 0
+      ? `If you leave, you may miss ${someNames(misses)}. ${runner.name} is due`
+      : 'Due'
   return {
     // The time comes first, so that a long name cannot push it off the line.
     title: `Leave by ${format.clock(journey.leaveBy)} for ${someNames([runner, ...alsoSees])}`,
-    body: sentences.filter(Boolean).join(' '),
+    body: `${opening} at ${spot.name} ${format.range(passing)}. ${firstStep(atlas, departure)}`,
   }
 }
 

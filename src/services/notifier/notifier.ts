@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import type { PendingAlert } from '@/domain/alerts/types'
 import { SECOND, type Instant } from '@/domain/time'
-import { toPermission } from '../permission'
+import { toPermission, type Permission } from '../permission'
 import type { Notifier } from './types'
 
 const IOS_PENDING_LIMIT = 64
@@ -29,6 +29,17 @@ async function ensureChannel(): Promise<void> {
     enableVibrate: true,
     vibrationPattern: [0, 400, 200, 400, 200, 400],
   })
+}
+
+/** Android can switch off an app's alerts, or just their channel, with the permission still held. */
+async function toAlertPermission(
+  response: Notifications.NotificationPermissionsStatus,
+): Promise<Permission> {
+  const permission = toPermission(response)
+  if (Platform.OS !== 'android' || !response.granted) return permission
+  const channel = await Notifications.getNotificationChannelAsync(channelId)
+  const isMuted = channel?.importance === Notifications.AndroidImportance.NONE
+  return permission === 'granted' && !isMuted ? 'granted' : 'denied'
 }
 
 function triggerFor(fireAt: Instant): Notifications.NotificationTriggerInput {
@@ -62,13 +73,13 @@ async function inTray(): Promise<PendingAlert[]> {
 export const notifier: Notifier = {
   capacity: IOS_PENDING_LIMIT,
 
-  permission: () => Notifications.getPermissionsAsync().then(toPermission),
+  permission: () => Notifications.getPermissionsAsync().then(toAlertPermission),
 
   async requestPermission() {
     // Android 13 shows its prompt only once a channel exists.
     await ensureChannel()
     const request = { ios: { allowAlert: true, allowSound: true } }
-    return toPermission(await Notifications.requestPermissionsAsync(request))
+    return toAlertPermission(await Notifications.requestPermissionsAsync(request))
   },
 
   async schedule(runnerId, kind, fireAt, { id, title, body }) {
