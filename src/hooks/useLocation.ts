@@ -1,4 +1,5 @@
 import { useEffect } from 'react'
+import { useStore } from 'zustand'
 import { withFix, withoutFix } from '@/domain/edits/whereabouts'
 import type { LocationStatus } from '@/domain/situation'
 import { SECOND } from '@/domain/time'
@@ -7,6 +8,8 @@ import type { Permission } from '@/services/permission'
 import { keeper } from '@/stores/dataStore'
 import { useDeviceStore } from '@/stores/deviceStore'
 import { useInForeground } from './useInForeground'
+
+export type { Permission }
 
 /** After this long without a position, the app asks for a starting station. */
 const PATIENCE = 8 * SECOND
@@ -32,7 +35,8 @@ function watchPosition(): () => void {
     if (accuracyMeters > ROUGHEST_METERS) return
     clearTimeout(giveUp)
     const reading = { lat, lng, at: Date.now() }
-    keeper.change((data) => withFix(data, reading))
+    // A position can arrive between "Delete all data" and the end of the watch.
+    keeper.change((data) => (data.settings.onboarded ? withFix(data, reading) : data))
     useDeviceStore.setState({ locationStatus: 'on' })
   })
   return () => {
@@ -41,14 +45,16 @@ function watchPosition(): () => void {
   }
 }
 
-/** Follows the phone's position while the app is open and allowed to. It never prompts. */
+/** Follows the phone's position after Welcome, while the app is open and allowed to. It never prompts. */
 export function useLocationWatch(): void {
   const inForeground = useInForeground()
   const allowed = useDeviceStore(({ locationPermission }) => locationPermission === 'granted')
+  const onboarded = useStore(keeper.store, ({ data }) => data.settings.onboarded)
+  const isWanted = inForeground && allowed && onboarded
   useEffect(() => {
     if (inForeground) void locator.permission().then(notePermission)
   }, [inForeground])
-  useEffect(() => (inForeground && allowed ? watchPosition() : undefined), [inForeground, allowed])
+  useEffect(() => (isWanted ? watchPosition() : undefined), [isWanted])
 }
 
 const request = (): Promise<Permission> => locator.requestPermission().then(notePermission)

@@ -1,0 +1,96 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import {
+  Card,
+  Column,
+  GroupedCard,
+  IconTile,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+  Wordmark,
+} from '@/components/shared'
+import { radius, space } from '@/constants/theme'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { themedStyles } from '@/hooks/useColors'
+import { WELCOME_STEPS, type WelcomeFlow } from '@/hooks/useWelcome'
+
+interface WelcomePageProps {
+  flow: WelcomeFlow
+  picture: ReactNode
+  title: string
+  message: string
+  points: readonly { icon: LucideIcon; text: string }[]
+  /** The buttons that lead on. */
+  children: ReactNode
+}
+
+/** One page of the first launch: a picture, a promise and its reasons. */
+export function WelcomePage({
+  flow,
+  picture,
+  title,
+  message,
+  points,
+  children,
+}: WelcomePageProps): ReactNode {
+  const styles = useStyles()
+  useAnnouncement(title)
+  const progress = (
+    <Row
+      accessible
+      role="img"
+      aria-label={`Step ${WELCOME_STEPS.indexOf(flow.step) + 1} of ${WELCOME_STEPS.length}`}
+      gap="xs"
+    >
+      {WELCOME_STEPS.map((step) => (
+        <View key={step} style={[styles.dot, step === flow.step && styles.currentDot]} />
+      ))}
+    </Row>
+  )
+  return (
+    <Screen
+      header={<ScreenHeader title={<Wordmark />} onBack={flow.back} actions={progress} />}
+      footer={
+        <Column gap="sm" style={styles.narrow}>
+          {children}
+        </Column>
+      }
+    >
+      {/* Nothing else here takes focus, and a keyboard needs it to scroll. */}
+      <Column tabIndex={0} gap="lg" style={[styles.narrow, styles.body]}>
+        <Card flush>{picture}</Card>
+        <Column gap="sm">
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          <Text tone="quiet">{message}</Text>
+        </Column>
+        <GroupedCard>
+          {points.map(({ icon, text }) => (
+            <Row key={text} gap="md" style={styles.point}>
+              <IconTile icon={icon} />
+              <Text>{text}</Text>
+            </Row>
+          ))}
+        </GroupedCard>
+      </Column>
+    </Screen>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  narrow: { width: '100%', maxWidth: 440, alignSelf: 'center' },
+  body: { outlineColor: colors.accentText, outlineOffset: space.xs },
+  point: { paddingVertical: space.md },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: radius.pill,
+    backgroundColor: colors.quiet,
+    opacity: 0.4,
+  },
+  currentDot: { width: space.xl, backgroundColor: colors.accentText, opacity: 1 },
+}))

@@ -1,0 +1,3 @@
+import type { CatchBackButton } from './backButton'
+
+export const catchBackButton: CatchBackButton = () => () => undefined
