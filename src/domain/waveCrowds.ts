@@ -8,7 +8,7 @@ type Hours = readonly [fastest: number, slowest: number]
 export type FinishSpans = Record<'whole' | 'middle', Hours>
 export type TimeSpan = Omit<PassRange, 'center'>
 
-interface WaveCrowd extends Record<keyof FinishSpans, TimeSpan> {
+export interface WaveCrowd extends Record<keyof FinishSpans, TimeSpan> {
   wave: Wave
   marks: { entrant: Entrant; at: Instant }[]
 }

@@ -5,15 +5,18 @@ import { radius, space } from '@/constants/theme'
 import { CROWD_HOURS } from '@/data/guide/waves'
 import { hourText } from '@/domain/hourText'
 import type { Instant } from '@/domain/time'
-import type { TimeSpan, WaveCrowds } from '@/domain/waveCrowds'
+import type { TimeSpan, WaveCrowd, WaveCrowds } from '@/domain/waveCrowds'
 import { themedStyles } from '@/hooks/useColors'
 import { useFormat } from '@/hooks/useFormat'
 
 const SPANS = ['whole', 'middle'] as const
 const LANE_HEIGHT = 42
+const BAR_HEIGHT = 16
 const LABEL_WIDTH = 48
-/** More initials than this would pile up in one lane, so only their stems are drawn. */
+/** More initials than this would pile up in one lane, so they become dots. */
 const MOST_INITIALS = 3
+
+const isPacked = ({ marks }: WaveCrowd): boolean => marks.length > MOST_INITIALS
 
 /** A bar for each wave on a time axis, with the user's runners on their wave's bar. */
 export function CrowdChart({
@@ -70,10 +73,14 @@ export function CrowdChart({
               ))}
               {crowd.marks.map(({ entrant: { runner, index }, at: time }) => (
                 <View key={runner.id} style={[styles.centered, at(time)]}>
-                  {crowd.marks.length <= MOST_INITIALS && (
-                    <Avatar name={runner.name} index={index} size={20} />
+                  {isPacked(crowd) ? (
+                    <View style={[styles.dot, styles.aboveBar]} />
+                  ) : (
+                    <>
+                      <Avatar name={runner.name} index={index} size={20} />
+                      <View style={styles.stem} />
+                    </>
                   )}
-                  <View style={styles.stem} />
                 </View>
               ))}
             </View>
@@ -87,6 +94,12 @@ export function CrowdChart({
             <Text variant="caption">{CROWD_HOURS[span].join('–')} h finishers</Text>
           </Row>
         ))}
+        {crowds.some(isPacked) && (
+          <Row gap="sm">
+            <View style={styles.dot} />
+            <Text variant="caption">Your runners</Text>
+          </Row>
+        )}
       </Row>
       <Text variant="caption" tone="quiet">
         A rough guide, at an even pace and with the same finish times for every wave.
@@ -114,7 +127,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.border,
   },
   time: { letterSpacing: -0.5 },
-  bar: { position: 'absolute', height: 16 },
+  bar: { position: 'absolute', height: BAR_HEIGHT },
   whole: {
     borderRadius: radius.pill,
     backgroundColor: colors.accentTint,
@@ -122,7 +135,9 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.accentText,
   },
   middle: { backgroundColor: colors.accent, borderWidth: 1, borderColor: colors.accentText },
-  stem: { width: 2, height: 19, backgroundColor: colors.text },
+  stem: { width: 2, height: BAR_HEIGHT + 3, backgroundColor: colors.text },
+  dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.text },
+  aboveBar: { marginBottom: BAR_HEIGHT + 2 },
   legend: { columnGap: space.lg, rowGap: space.xs },
   swatch: { width: 20, height: 12 },
 }))
