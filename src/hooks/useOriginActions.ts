@@ -1,5 +1,6 @@
 import { atlas } from '@/data/atlas'
 import type { Station } from '@/domain/atlas'
+import { withTripRerouted } from '@/domain/edits/reroute'
 import { withLocationPreferred, withPickedStation } from '@/domain/edits/whereabouts'
 import { edit } from '@/stores/dataStore'
 import { toast } from '@/stores/feedbackStore'
@@ -15,13 +16,15 @@ interface OriginActions {
 
 export function useOriginActions(): OriginActions {
   const { permission, status, request } = useLocationAccess()
+  const moveOrigin: typeof edit = (change) =>
+    edit((data, now) => withTripRerouted(change(data, now), atlas, now, status))
   return {
     canLocate: permission !== 'denied',
     startFromStation: ({ id }) =>
-      edit((data, now) => withPickedStation(data, atlas, id, now, status)),
+      moveOrigin((data, now) => withPickedStation(data, atlas, id, now, status)),
     async startFromLocation() {
       const allowed = permission === 'granted' || (await request()) === 'granted'
-      if (allowed) edit(withLocationPreferred)
+      if (allowed) moveOrigin(withLocationPreferred)
       else
         toast({ message: 'Location is off. Pick a station, or allow location in your settings.' })
       return allowed

@@ -9,8 +9,10 @@ import {
   SplitsCard,
   type SightingRequest,
 } from '@/components/sightings'
+import { hasFinished } from '@/domain/forecast'
 import type { RunnerPlan } from '@/domain/plan'
 import type { Sighting } from '@/domain/records'
+import { daysUntilRace } from '@/domain/time'
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard'
 import { useFormat } from '@/hooks/useFormat'
 import { useSightingActions } from '@/hooks/useSightingActions'
@@ -40,6 +42,10 @@ export function Dashboard({ plan, goBack, editRunner, ...links }: DashboardProps
     [],
   )
 
+  const isOver = hasFinished(plan.progress) || daysUntilRace(runner.raceYear, plan.now) < 0
+  // At a spot, the hero card has the sighting button.
+  const needsBar = !isOver && hero.kind !== 'at-spot'
+
   const actions: HeroLinks & HeroAnswers = {
     ...links,
     changeOrigin: () => setPickingStation(true),
@@ -62,8 +68,7 @@ export function Dashboard({ plan, goBack, editRunner, ...links }: DashboardProps
             actions={<IconButton icon={Pencil} label="Edit runner" onPress={editRunner} />}
           />
         }
-        // At a spot, the hero card has the sighting button.
-        footer={hero.kind !== 'at-spot' && <SightingBar plan={plan} />}
+        footer={needsBar && <SightingBar plan={plan} />}
       >
         <SpotList plan={plan} onOpen={links.openSpot} onEdit={editSighting}>
           <HeroCard plan={plan} actions={actions} />

@@ -25,7 +25,7 @@ export function paceWords({ runner, progress }: RunnerPlan, format: Format): str
 }
 
 export function positionWords({ progress, now }: RunnerPlan, format: Format): string {
-  if (now < progress.start) return `Starts at ${format.clock(progress.start)}`
+  if (now < progress.start) return 'Starts on Staten Island'
   if (hasFinished(progress)) return 'Finished'
   const meters = estimatedMeters(progress, now)
   const place =

@@ -24,7 +24,7 @@ export function FinishArea({
       <Headline
         lead="Head to the finish area"
         figure={format.rangeParts(passing)}
-        note={`is when ${plan.runner.name} should finish`}
+        note={`When ${plan.runner.name} should cross the line`}
         sentence={`Head to the finish area, where ${plan.runner.name} should finish ${format.range(passing)}.`}
       >
         <OriginLink origin={journey.origin} onPress={actions.changeOrigin} />

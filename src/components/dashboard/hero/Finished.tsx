@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Column, Divider, Row, Text } from '@/components/shared'
 import { finishRange, hasFinished } from '@/domain/forecast'
-import { formatCount, formatDate, formatDuration, formatMinutes } from '@/domain/format'
+import { formatDate, formatDuration, formatMinutes } from '@/domain/format'
 import { isRaceDay, minutesUntil, roundMinute, SECOND } from '@/domain/time'
 import { useFormat } from '@/hooks/useFormat'
 import { Headline } from './Headline'
@@ -38,7 +38,9 @@ export function Finished({ plan, actions }: Omit<HeroProps<'finished'>, 'hero'>)
       {seen.length > 0 && !isToday && <Divider />}
       {seen.length > 0 && (
         <Column gap="xs">
-          <Text variant="label">You saw them {formatCount(seen.length, 'time')}</Text>
+          <Text variant="label">
+            You saw them {seen.length === 1 ? 'once' : `${seen.length} times`}
+          </Text>
           {seen.map(({ spot, sighting }) => (
             <Row key={spot.id} accessible wrap justify="between">
               <Text>{spot.name}</Text>

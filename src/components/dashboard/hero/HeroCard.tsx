@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { OriginQuestion } from '@/components/origin/OriginQuestion'
+import { WaveTimesNote } from '@/components/runnerForm/WaveTimesNote'
 import { Card, Text } from '@/components/shared'
-import { startScheduleFor } from '@/data/starts'
 import type { Hero } from '@/domain/hero'
 import { useColors } from '@/hooks/useColors'
 import { useIsAwayFromNewYork } from '@/hooks/useFormat'
@@ -19,19 +19,14 @@ export function HeroCard({ plan, actions }: HeroCardProps): ReactNode {
   const { warning } = useColors()
   const isAway = useIsAwayFromNewYork()
   const { hero, runner, progress, now } = plan
-  const { year } = startScheduleFor(runner.raceYear)
-  const isStartUnconfirmed =
-    year !== runner.raceYear && runner.startOverride === null && now < progress.start
-  const notes = [
-    isAway && 'All times are New York time.',
-    isStartUnconfirmed && `Wave times are from ${year}, not yet confirmed for ${runner.raceYear}.`,
-  ].filter(Boolean)
+  const awaitsWave = runner.startOverride === null && now < progress.start
   return (
     <Card gap="md" style={hero.kind === 'leave' && hero.urgent && { borderColor: warning }}>
       <HeroBody plan={plan} actions={actions} />
-      {notes.length > 0 && (
+      {awaitsWave && <WaveTimesNote raceYear={runner.raceYear} />}
+      {!awaitsWave && isAway && (
         <Text variant="caption" tone="quiet">
-          {notes.join(' ')}
+          All times are New York time.
         </Text>
       )}
     </Card>

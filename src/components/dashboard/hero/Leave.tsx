@@ -29,7 +29,15 @@ export function Leave({ plan: { runner, now }, hero, actions }: HeroProps<'leave
   const when = `${format.clock(leaveBy)}${date ? ` on ${date}` : ''}, ${countdown.words}`
   return (
     <>
-      {urgent && <Notice alert variant="warning" icon={BellRing} message="Time to go" />}
+      {urgent && (
+        <Notice
+          alert
+          variant="warning"
+          icon={BellRing}
+          title="Time to go"
+          message="Head out now to catch them."
+        />
+      )}
       <Headline
         lead="Leave by"
         figure={format.clockParts(leaveBy)}

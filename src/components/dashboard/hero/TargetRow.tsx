@@ -9,6 +9,9 @@ import { useFormat } from '@/hooks/useFormat'
 /** A longer name would crowd out the spot's. */
 const LONGEST_NAME = 10
 
+const asOnSigns = (corner: string): string =>
+  corner.replaceAll('Avenue', 'Ave').replaceAll('Street', 'St')
+
 interface TargetRowProps {
   move: Move
   runnerName: string
@@ -31,7 +34,7 @@ export function TargetRow({
       <Column style={styles.place}>
         <Text variant="heading">{spot.name}</Text>
         <Text variant="caption" tone="quiet">
-          {spot.corner}
+          {asOnSigns(spot.corner)}
         </Text>
       </Column>
       <Metric

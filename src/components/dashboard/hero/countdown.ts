@@ -24,7 +24,7 @@ export function countdownTo(at: Instant, now: Instant, raceYear: number): Countd
     }
   }
   const minutes = minutesUntil(at, now)
-  if (minutes <= 0) return { figure: 'Now', unit: '', fraction: 1, words: 'now' }
+  if (minutes <= 0) return { figure: 'Now!', unit: '', fraction: 1, words: 'now' }
   const hours = Math.floor(minutes / 60)
   return {
     figure: hours > 0 ? `${hours} h` : String(minutes),
