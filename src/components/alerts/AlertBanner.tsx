@@ -99,7 +99,7 @@ const useStyles = themedStyles((colors) => {
       backgroundColor: colors.solidGlass,
     },
     alert: { ...focusRing, flex: 1, gap: 6, padding: space.md },
-    title: { marginRight: space.xxl },
+    title: { minWidth: 0, marginRight: space.xxl },
     close: {
       ...focusRing,
       position: 'absolute',
@@ -108,6 +108,6 @@ const useStyles = themedStyles((colors) => {
       alignItems: 'center',
       justifyContent: 'center',
     },
-    more: { marginHorizontal: space.md, borderTopWidth: 1, borderColor: colors.quiet },
+    more: { paddingHorizontal: space.md, backgroundColor: colors.scrim },
   }
 })

@@ -34,7 +34,7 @@ export function useAlertStatus(): AlertStatus | null {
         ? turnOn(openApp)
         : {
             ...off,
-            message: `${off.message} Allow notifications for this site, or keep it in view.`,
+            message: 'Keep this page in view, or allow its notifications in your browser.',
           }
     case 'granted':
       if (isStuck) {
