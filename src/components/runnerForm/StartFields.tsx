@@ -66,7 +66,7 @@ export function StartFields({ control, raceYear }: StartFieldsProps): ReactNode 
             hint="Used in place of the wave’s time."
             raceYear={raceYear}
             value={customStart}
-            onChange={setCustomStart}
+            onChange={(start) => void setCustomStart(start)}
             error={startError?.message}
           />
         </View>
