@@ -92,3 +92,27 @@ test('a failed save goes to each error, and a double click adds one runner', asy
   await page.getByText('Swipe a runner left').scrollIntoViewIfNeeded()
   await expect(card(page, 'Priya')).toHaveCount(1)
 })
+
+test('a long list mounts few cards, and keeps its place behind another screen', async ({
+  page,
+}) => {
+  const runners = Array.from({ length: 50 }, (_, index) =>
+    aRunner({ id: `${index}`, name: `Runner ${index}` }),
+  )
+  await page.evaluate(
+    (text) => localStorage.setItem('cheerstop/data', text),
+    toStoredText(someData({ runners })),
+  )
+  await page.reload()
+  await page.getByText('Swipe a runner left').scrollIntoViewIfNeeded()
+  await card(page, 'Runner 48').click()
+  await button(page, 'Back').click()
+
+  await expect(card(page, 'Runner 48')).toBeInViewport()
+  expect(await page.getByText(/^Runner \d+$/).count()).toBeLessThan(20)
+  await swipeLeft(card(page, 'Runner 48'))
+  const name = page.getByText('Runner 48', { exact: true })
+  await expect(name).not.toBeInViewport({ ratio: 1 })
+  await button(page, 'Cancel').click()
+  await expect(name).toBeInViewport({ ratio: 1 })
+})

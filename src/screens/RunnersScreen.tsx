@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus'
 import { useCallback, type ReactNode } from 'react'
+import { PausedWhenCovered } from '@/components/runners/PausedWhenCovered'
 import { RunnerList } from '@/components/runners/RunnerList'
 import { StartLinePicture } from '@/components/runners/StartLinePicture'
 import { Button, EmptyState, IconButton, Screen, ScreenHeader, Wordmark } from '@/components/shared'
@@ -37,7 +38,9 @@ export function RunnersScreen(): ReactNode {
           <Button icon={Plus} label="Add runner" onPress={add} />
         </EmptyState>
       ) : (
-        <RunnerList onOpen={open} />
+        <PausedWhenCovered>
+          <RunnerList onOpen={open} />
+        </PausedWhenCovered>
       )}
     </Screen>
   )
