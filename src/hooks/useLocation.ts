@@ -11,6 +11,12 @@ import { useInForeground } from './useInForeground'
 
 export type { Permission }
 
+export interface Access {
+  /** Null until the system has answered. */
+  permission: Permission | null
+  request: () => Promise<Permission>
+}
+
 /** After this long without a position, the app asks for a starting station. */
 const PATIENCE = 8 * SECOND
 /** "Approximate location" is kilometers off, and would name the wrong station. */
@@ -45,7 +51,7 @@ function watchPosition(): () => void {
   }
 }
 
-/** Follows the phone's position after Welcome, while the app is open and allowed to. It never prompts. */
+/** Follows the position after Welcome, while the app is open and allowed to. It never prompts. */
 export function useLocationWatch(): void {
   const inForeground = useInForeground()
   const allowed = useDeviceStore(({ locationPermission }) => locationPermission === 'granted')
@@ -59,11 +65,7 @@ export function useLocationWatch(): void {
 
 const request = (): Promise<Permission> => locator.requestPermission().then(notePermission)
 
-export function useLocationAccess(): {
-  permission: Permission | null
-  status: LocationStatus
-  request: () => Promise<Permission>
-} {
+export function useLocationAccess(): Access & { status: LocationStatus } {
   return {
     permission: useDeviceStore(({ locationPermission }) => locationPermission),
     status: useDeviceStore(({ locationStatus }) => locationStatus),

@@ -1,6 +1,36 @@
 import type { ReactNode } from 'react'
-import { Screen, ScreenHeader } from '@/components/shared'
+import { RehearseCard } from '@/components/rehearsal/RehearseCard'
+import { AboutSection } from '@/components/settings/AboutSection'
+import { AlertSection } from '@/components/settings/AlertSection'
+import { DeleteDataCard } from '@/components/settings/DeleteDataCard'
+import { LeaveTimeSection } from '@/components/settings/LeaveTimeSection'
+import { PermissionSection } from '@/components/settings/PermissionSection'
+import { UnitSection } from '@/components/settings/UnitSection'
+import { Notice, Screen, ScreenHeader } from '@/components/shared'
+import { useIsRehearsing } from '@/hooks/useRehearsal'
+import { useStagedCount } from '@/hooks/useStagedCount'
+import { useAppNavigation } from '@/navigation/routes'
 
 export function SettingsScreen(): ReactNode {
-  return <Screen header={<ScreenHeader large title="Settings" />} />
+  const navigation = useAppNavigation()
+  const isRehearsing = useIsRehearsing()
+  const hasPainted = useStagedCount(2) === 2
+  return (
+    <Screen header={<ScreenHeader large title="Settings" />}>
+      {isRehearsing && (
+        <Notice variant="accent" message="Changes made in a rehearsal last only until it ends." />
+      )}
+      <RehearseCard onStarted={() => navigation.navigate('Tabs', { screen: 'Runners' })} />
+      <LeaveTimeSection />
+      <AlertSection />
+      {hasPainted && (
+        <>
+          <UnitSection />
+          <PermissionSection />
+          <AboutSection onOpen={() => navigation.navigate('About')} />
+          <DeleteDataCard />
+        </>
+      )}
+    </Screen>
+  )
 }

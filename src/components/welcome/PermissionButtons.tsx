@@ -3,10 +3,10 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
 import { Button, Notice } from '@/components/shared'
-import type { Permission } from '@/hooks/useLocation'
+import type { Access, Permission } from '@/hooks/useLocation'
 
 interface PermissionButtonsProps {
-  access: { permission: Permission | null; request: () => Promise<Permission> }
+  access: Access
   icon: LucideIcon
   /** The button that asks, and what to say once the system has its answer. */
   words: Record<Permission, string>

@@ -1,0 +1,31 @@
+import Timer from 'lucide-react-native/icons/timer'
+import type { ReactNode } from 'react'
+import { AlertSettings } from '@/components/alerts/AlertSettings'
+import { ALERT_ICONS } from '@/components/alerts/icons'
+import { SectionLabel, ToggleRow } from '@/components/shared'
+import { useSettings } from '@/hooks/useSettings'
+import { MinutesRow } from './MinutesRow'
+
+export function AlertSection(): ReactNode {
+  const [settings, change] = useSettings()
+  return (
+    <>
+      <SectionLabel>Alerts</SectionLabel>
+      <AlertSettings>
+        <MinutesRow
+          setting="leadMinutes"
+          icon={Timer}
+          title="Alert lead"
+          subtitle="Your warning before it's time to leave."
+        />
+        <ToggleRow
+          icon={ALERT_ICONS.finish}
+          title="Finish alert"
+          subtitle="Rings when a runner should be finishing."
+          value={settings.finishAlert}
+          onChange={(finishAlert) => change({ finishAlert })}
+        />
+      </AlertSettings>
+    </>
+  )
+}

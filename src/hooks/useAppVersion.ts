@@ -1,0 +1,1 @@
+export { appVersion as useAppVersion } from '@/services/appVersion'
