@@ -4,6 +4,7 @@ import { RACE_METERS } from './pace'
 
 export const LIMITS = {
   runners: 50,
+  plannedRunners: 8,
   nameCharacters: 40,
   lookForCharacters: 80,
   bibDigits: 6,
@@ -90,6 +91,17 @@ export const notificationSchema = z.object({
   leaveBy: z.optional(instant),
 })
 
+/** What the spectator asks of "Plan my day". Kept, so that a repaired plan honors it too. */
+export const dayChoicesSchema = z.object({
+  /** Whom to plan for, when there are too many runners to plan for all. */
+  runnerIds: z.array(id),
+  maxStops: z.nullable(z.int().check(z.gte(1))),
+  endAtFinish: z.boolean(),
+  stepFree: z.boolean(),
+  /** By spot id. */
+  spots: z.record(id, z.enum(['pin', 'skip'])),
+})
+
 export type BibColor = (typeof BIB_COLORS)[number]
 export type Runner = z.infer<typeof runnerSchema>
 export type Sighting = z.infer<typeof sightingSchema>
@@ -101,6 +113,7 @@ export type Whereabouts = z.infer<typeof whereaboutsSchema>
 export type Fix = NonNullable<Whereabouts['fix']>
 export type Heading = NonNullable<Whereabouts['heading']>
 export type ScheduledNotification = z.infer<typeof notificationSchema>
+export type DayChoices = z.infer<typeof dayChoicesSchema>
 
 /** Everything that the app keeps. */
 export interface UserData {
@@ -114,6 +127,7 @@ export interface UserData {
   notifications: readonly ScheduledNotification[]
   settings: Settings
   whereabouts: Whereabouts
+  dayChoices: DayChoices
 }
 
 export const FRESH_DATA: UserData = {
@@ -131,4 +145,5 @@ export const FRESH_DATA: UserData = {
     units: 'mi',
   },
   whereabouts: { fix: null, checkIn: null, heading: null, pick: null },
+  dayChoices: { runnerIds: [], maxStops: null, endAtFinish: false, stepFree: false, spots: {} },
 }

@@ -2,6 +2,7 @@
 import { parse as parseCutShort, Allow } from 'partial-json'
 import * as z from 'zod/mini'
 import {
+  dayChoicesSchema,
   FRESH_DATA,
   notificationSchema,
   runnerSchema,
@@ -81,6 +82,7 @@ export function fromStoredText(text: string): StoredReading {
       FRESH_DATA.whereabouts,
       stored.whereabouts,
     ),
+    dayChoices: salvage.members(dayChoicesSchema.shape, FRESH_DATA.dayChoices, stored.dayChoices),
   }
   if (stored.version === STORAGE_VERSION && !salvage.lostSomething) return { data, flaw: null }
 

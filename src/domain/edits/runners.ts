@@ -24,5 +24,9 @@ export function withoutRunner(data: UserData, runnerId: string): UserData {
     misses: data.misses.filter(isOthers),
     notifications: data.notifications.filter(isOthers),
     whereabouts: { ...data.whereabouts, heading: heading && isOthers(heading) ? heading : null },
+    dayChoices: {
+      ...data.dayChoices,
+      runnerIds: data.dayChoices.runnerIds.filter((id) => id !== runnerId),
+    },
   }
 }
