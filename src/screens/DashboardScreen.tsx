@@ -37,6 +37,7 @@ export function DashboardScreen(): ReactNode {
       plan={plan}
       goBack={navigation.goBack}
       editRunner={() => navigation.navigate('RunnerForm', { runnerId })}
+      openDayPlan={() => navigation.navigate('DayPlan')}
       openSpot={openSpot}
       openFinishGuide={() =>
         navigation.popTo('Tabs', { screen: 'RaceInfo', params: { section: 'finish' } })

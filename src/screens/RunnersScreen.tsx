@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus'
 import { useCallback, type ReactNode } from 'react'
+import { PlanMyDayRow } from '@/components/dayPlan/PlanMyDayRow'
 import { PausedWhenCovered } from '@/components/runners/PausedWhenCovered'
 import { RunnerList } from '@/components/runners/RunnerList'
 import { StartLinePicture } from '@/components/runners/StartLinePicture'
@@ -39,7 +40,10 @@ export function RunnersScreen(): ReactNode {
         </EmptyState>
       ) : (
         <PausedWhenCovered>
-          <RunnerList onOpen={open} />
+          <RunnerList
+            onOpen={open}
+            underMap={<PlanMyDayRow onPress={() => navigation.navigate('DayPlan')} />}
+          />
         </PausedWhenCovered>
       )}
     </Screen>

@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useCallback, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { BrokenPlanNotice } from '@/components/dayPlan/BrokenPlanNotice'
 import { StationSheet } from '@/components/origin/StationSheet'
 import { IconButton, Screen, ScreenHeader } from '@/components/shared'
 import {
@@ -27,9 +28,16 @@ interface DashboardProps extends Omit<HeroLinks, 'changeOrigin'> {
   plan: RunnerPlan
   goBack: () => void
   editRunner: () => void
+  openDayPlan: () => void
 }
 
-export function Dashboard({ plan, goBack, editRunner, ...links }: DashboardProps): ReactNode {
+export function Dashboard({
+  plan,
+  goBack,
+  editRunner,
+  openDayPlan,
+  ...links
+}: DashboardProps): ReactNode {
   const { runner, hero } = plan
   const format = useFormat()
   const trip = useTripActions()
@@ -71,6 +79,7 @@ export function Dashboard({ plan, goBack, editRunner, ...links }: DashboardProps
         footer={needsBar && <SightingBar plan={plan} />}
       >
         <SpotList plan={plan} onOpen={links.openSpot} onEdit={editSighting}>
+          <BrokenPlanNotice onReplan={openDayPlan} />
           <HeroCard plan={plan} actions={actions} />
           <ProgressCard plan={plan} onAddSplit={() => setRequest({ kind: 'split' })} />
           <SplitsCard plan={plan} onEdit={editSighting} />
