@@ -1,1 +1,5 @@
-export { appVersion as useAppVersion } from '@/services/appVersion'
+import { appVersion } from '@/services/appVersion'
+
+export function useAppVersion(): string {
+  return appVersion()
+}

@@ -15,7 +15,7 @@ function describe(start: StartingPoint): string {
     case 'elsewhere':
       return `None needed. Trips start from ${start.name}.`
     case 'none':
-      return 'Pick the station that your trips start from.'
+      return 'Pick where your trips start.'
   }
 }
 

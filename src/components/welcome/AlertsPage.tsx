@@ -23,7 +23,7 @@ export function AlertsPage({ flow }: { flow: WelcomeFlow }): ReactNode {
     <WelcomePage
       flow={flow}
       picture={<AlertPicture />}
-      title="Get a nudge when it's time to go"
+      title="Get a nudge when it's time&nbsp;to&nbsp;go"
       message="Notifications tell you when to leave, and when your runner should be finishing."
       points={[
         { icon: Smartphone, text: reach },

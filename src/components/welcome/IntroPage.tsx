@@ -14,7 +14,7 @@ export function IntroPage({ flow }: { flow: WelcomeFlow }): ReactNode {
     <WelcomePage
       flow={flow}
       picture={<CurbPicture />}
-      title="Get to the curb before your runner does"
+      title="Get to the curb before your runner&nbsp;does"
       message={`See when they'll pass ${spots.length} spots along the New York City Marathon, from Bay Ridge to the finish.`}
       points={[
         {

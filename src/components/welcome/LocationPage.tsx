@@ -24,7 +24,7 @@ export function LocationPage({ flow }: { flow: WelcomeFlow }): ReactNode {
       message="With your location, Cheerstop finds the nearest station and updates your leave time as you move."
       points={[
         { icon: ShieldCheck, text: 'Used only while the app is open, and kept on this device.' },
-        { icon: MapPin, text: 'Rather not? Pick a starting station instead.' },
+        { icon: MapPin, text: 'Rather not? Pick a starting station.' },
       ]}
     >
       <PermissionButtons access={access} icon={LocateFixed} words={WORDS} onDone={flow.next} />

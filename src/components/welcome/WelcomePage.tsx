@@ -17,6 +17,9 @@ import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { themedStyles } from '@/hooks/useColors'
 import { WELCOME_STEPS, type WelcomeFlow } from '@/hooks/useWelcome'
 
+/** Any wider, and the picture would push the words off a laptop's screen. */
+const WIDTH = 408
+
 interface WelcomePageProps {
   flow: WelcomeFlow
   picture: ReactNode
@@ -52,7 +55,11 @@ export function WelcomePage({
   )
   return (
     <Screen
-      header={<ScreenHeader title={<Wordmark />} onBack={flow.back} actions={progress} />}
+      header={
+        <View style={[styles.narrow, styles.header]}>
+          <ScreenHeader title={<Wordmark />} onBack={flow.back} actions={progress} />
+        </View>
+      }
       footer={
         <Column gap="sm" style={styles.narrow}>
           {children}
@@ -82,7 +89,8 @@ export function WelcomePage({
 }
 
 const useStyles = themedStyles((colors) => ({
-  narrow: { width: '100%', maxWidth: 440, alignSelf: 'center' },
+  narrow: { width: '100%', maxWidth: WIDTH, alignSelf: 'center' },
+  header: { maxWidth: WIDTH + 2 * space.lg },
   body: { outlineColor: colors.accentText, outlineOffset: space.xs },
   point: { paddingVertical: space.md },
   dot: {
