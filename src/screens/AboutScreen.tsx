@@ -21,9 +21,9 @@ export function AboutScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title="About" onBack={navigation.goBack} />}>
       <Card>
-        <Row gap="lg">
+        <Row wrap gap="lg">
           <Mark size={64} />
-          <Column grow>
+          <Column>
             <Text variant="title">Cheerstop</Text>
             <Text variant="label">Version {version}</Text>
           </Column>
@@ -31,7 +31,7 @@ export function AboutScreen(): ReactNode {
       </Card>
       {STATEMENTS.map(({ icon, title, brief, more }) => (
         <Card key={title} gap="sm">
-          <Row gap="md">
+          <Row wrap gap="md">
             <IconTile icon={icon} />
             <Text variant="heading" role="heading">
               {title}

@@ -1,10 +1,11 @@
-import { screen, within } from '@testing-library/react-native'
+import { act, screen, within } from '@testing-library/react-native'
 import { openBrowserAsync } from 'expo-web-browser'
 import { Linking } from 'react-native'
 import { CREDITS } from '@/data/credits'
 import { makeFormat } from '@/domain/format'
 import { fromStoredText } from '@/domain/storedData'
 import { MINUTE } from '@/domain/time'
+import { navigationRef } from '@/navigation/routes'
 import { storage } from '@/services/storage'
 import { tap, wait } from '../setup/harness'
 import { notificationCenter } from '../standin/notificationCenter'
@@ -23,12 +24,10 @@ const savedSettings = async () => fromStoredText(await storage.read()).data.sett
 
 /** Visits Maya's dashboard, checks it, and comes back. */
 async function onDashboard(check: () => void) {
-  await tap('Runners', 'tab')
-  await tap(/Maya/)
+  act(() => navigationRef.navigate('Dashboard', { runnerId: 'maya' }))
   await wait(1000)
   check()
   await tap('Back')
-  await tap('Settings', 'tab')
 }
 
 const expectHero = (name: RegExp) =>

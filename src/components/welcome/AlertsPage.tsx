@@ -11,7 +11,7 @@ import { WelcomePage } from './WelcomePage'
 const WORDS = {
   askable: 'Turn on alerts',
   granted: 'Alerts are on.',
-  denied: 'Notifications are blocked. You can change that later, from Settings.',
+  denied: 'Notifications are blocked. You can allow them later.',
 }
 
 export function AlertsPage({ flow }: { flow: WelcomeFlow }): ReactNode {

@@ -11,7 +11,7 @@ import { WelcomePage } from './WelcomePage'
 const WORDS = {
   askable: 'Use my location',
   granted: 'Location is on.',
-  denied: 'Location is blocked. You can change that later, from Settings.',
+  denied: 'Location is blocked. You can allow it later.',
 }
 
 export function LocationPage({ flow }: { flow: WelcomeFlow }): ReactNode {
