@@ -52,5 +52,15 @@ export function countCrossings(from: LatLng, to: LatLng, path: readonly LatLng[]
 
 /** Whether a point lies inside a ring whose last point repeats its first. */
 export function isInside(point: LatLng, ring: readonly LatLng[]): boolean {
-  return countCrossings(point, { lat: 90, lng: point.lng }, ring) % 2 === 1
+  let inside = false
+  let previous: LatLng | undefined
+  for (const corner of ring) {
+    // Each edge that lies due east of the point flips the answer.
+    const isAbove = corner.lat > point.lat
+    if (previous && previous.lat > point.lat !== isAbove) {
+      if (isLeftOf(previous, corner, point) === isAbove) inside = !inside
+    }
+    previous = corner
+  }
+  return inside
 }

@@ -74,13 +74,14 @@ function stationOrigin(atlas: Atlas, station: Station): Origin | NoOrigin {
 
 /** The nearest station that can be walked to: one across a river does not count. */
 function nearestStation(atlas: Atlas, point: LatLng, land: Land | undefined): Station | undefined {
-  const sharesIsland = (station: Station): boolean =>
-    !land || (landAt(atlas, station) ?? land).island === land.island
-  return atlas.stations
-    .map((station) => ({ station, meters: metersBetween(point, station) }))
-    .filter(({ meters }) => meters <= FARTHEST_STATION_METERS)
-    .sort((a, b) => a.meters - b.meters)
-    .find(({ station }) => sharesIsland(station))?.station
+  const metersTo = (station: Station): number => metersBetween(point, station)
+  const nearestOf = (stations: readonly Station[]): Station | undefined => {
+    const nearest = minBy(stations, metersTo)
+    if (!nearest || metersTo(nearest) > FARTHEST_STATION_METERS) return undefined
+    const sharesIsland = !land || (landAt(atlas, nearest) ?? land).island === land.island
+    return sharesIsland ? nearest : nearestOf(stations.filter((station) => station !== nearest))
+  }
+  return nearestOf(atlas.stations)
 }
 
 function locationOrigin(atlas: Atlas, point: LatLng): Origin | NoOrigin {
