@@ -47,6 +47,8 @@ export const sightingSchema = z.object({
   spotId: id,
   courseMeters: between({ min: 1, max: RACE_METERS }),
   seenAt: instant,
+  /** Set on a split that was typed as time since the start, and so moves with the start. */
+  elapsed: z.optional(z.literal(true)),
 })
 
 export const settingsSchema = z.object({

@@ -35,7 +35,8 @@ export function draftOf(
   { place, seenAt, entry }: Report,
 ): SightingDraft {
   const { id: spotId, courseMeters } = place
-  const sighting = { id, runnerId: runner.id, spotId, courseMeters, seenAt }
+  const sighting: Sighting = { id, runnerId: runner.id, spotId, courseMeters, seenAt }
+  if (entry === 'elapsed') sighting.elapsed = true
   return { sighting, entry, runner, dropped: [] }
 }
 

@@ -62,10 +62,20 @@ it('offers the later wave that a first sighting fits', () => {
   expect(review('williamsburg', '12:05', [atlantic]).laterWave).toBeNull()
 })
 
+const movedToWave = (waveId, sightings, clock = '12:00') =>
+  reviewStart(atlas, aRunner(), aRunner({ waveId }), sightings, at(clock))
+
 it('checks the sightings again against a new start', () => {
   const bayRidge = aSighting('bay-ridge', '10:19')
-  expect(reviewStart(atlas, aRunner({ waveId: '4' }), [atlantic, bayRidge])).toMatchObject({
-    tooEarly: [bayRidge],
+  expect(movedToWave('4', [atlantic, bayRidge])).toMatchObject({
+    kept: [atlantic],
+    lost: [bayRidge],
     oddPace: { verdict: 'fast' },
   })
+})
+
+it('moves an elapsed split with the start, but not into the future', () => {
+  const split = aSighting('10000', '10:43', { elapsed: true })
+  expect(movedToWave('3', [split]).kept).toEqual([{ ...split, seenAt: at('11:18') }])
+  expect(movedToWave('3', [split], '11:00').lost).toEqual([split])
 })

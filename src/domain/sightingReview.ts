@@ -1,7 +1,7 @@
 // What must be refused, and what must be asked, before a sighting or a new start is saved.
 import { minBy } from '@/utils/lists'
 import type { Atlas, Wave } from './atlas'
-import { ofRunner, startOf } from './forecast'
+import { ofRunner, runnerProgress, startOf } from './forecast'
 import {
   byCourseOrder,
   goalPace,
@@ -118,16 +118,21 @@ export function reviewSighting(
 /** Checks a runner's sightings against their new wave or custom start. */
 export function reviewStart(
   atlas: Atlas,
+  before: Runner,
   runner: Runner,
   sightings: readonly Sighting[],
-): { tooEarly: Sighting[]; oddPace: OddPace | null } {
-  const start: Checkpoint = { courseMeters: 0, seenAt: startOf(atlas, runner) }
+  now: Instant,
+): { kept: Sighting[]; lost: Sighting[]; oddPace: OddPace | null } {
+  const shift = startOf(atlas, runner) - startOf(atlas, before)
   const own = ofRunner(sightings, runner.id).sort(byCourseOrder)
+  const retimed = own
+    .map((each) => (each.elapsed ? { ...each, seenAt: each.seenAt + shift } : each))
+    .filter(({ seenAt }) => seenAt <= now)
+  const { start, checkpoints } = runnerProgress(atlas, runner, retimed)
+  const kept = retimed.filter((each) => checkpoints.includes(each))
   return {
-    tooEarly: own.filter((sighting) => !precedes(start, sighting)),
-    oddPace: oddPaceBetween(
-      start,
-      own.find((sighting) => precedes(start, sighting)),
-    ),
+    kept,
+    lost: own.filter((each) => !kept.some(({ id }) => id === each.id)),
+    oddPace: oddPaceBetween({ courseMeters: 0, seenAt: start }, kept[0]),
   }
 }

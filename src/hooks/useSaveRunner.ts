@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { atlas } from '@/data/atlas'
 import { hasRoomForRunner, withRunner } from '@/domain/edits/runners'
-import { withoutSightings } from '@/domain/edits/sightings'
+import { withoutSightings, withSightings } from '@/domain/edits/sightings'
 import { startOf } from '@/domain/forecast'
 import { formatCount, formatList, type Format } from '@/domain/format'
 import type { Runner, Sighting } from '@/domain/records'
@@ -16,18 +16,28 @@ import { useFormat } from './useFormat'
 
 const KEEP_EDITING = { label: 'Keep editing', value: false }
 
-/** The sightings that the spectator agrees to lose to a new start, or null if they think again. */
-async function confirmStart(runner: Runner, format: Format): Promise<Sighting[] | null> {
-  const { tooEarly, oddPace } = reviewStart(atlas, runner, currentData().sightings)
+/** What a new start does to the sightings, or null if the spectator thinks again. */
+async function confirmStart(
+  before: Runner,
+  runner: Runner,
+  format: Format,
+): Promise<Record<'kept' | 'lost', Sighting[]> | null> {
+  const { kept, lost, oddPace } = reviewStart(
+    atlas,
+    before,
+    runner,
+    currentData().sightings,
+    tick(),
+  )
   const start = format.clock(startOf(atlas, runner))
 
-  if (tooEarly.length > 0) {
-    const losses = tooEarly.map(
-      (lost) => `the ${sightingLabel(atlas, lost)} at ${format.clock(lost.seenAt)}`,
+  if (lost.length > 0) {
+    const losses = lost.map(
+      (each) => `the ${sightingLabel(atlas, each)} at ${format.clock(each.seenAt)}`,
     )
     const agrees = await ask({
-      title: `Remove ${formatCount(tooEarly.length, 'sighting')}?`,
-      message: `A start at ${start} is too late for ${formatList(losses)}.`,
+      title: `Remove ${formatCount(lost.length, 'sighting')}?`,
+      message: `A start at ${start} doesn't fit ${formatList(losses)}.`,
       choices: [{ label: 'Remove and save', value: true, tone: 'danger' }, KEEP_EDITING],
     })
     if (!agrees) return null
@@ -40,7 +50,7 @@ async function confirmStart(runner: Runner, format: Format): Promise<Sighting[] 
     })
     if (!agrees) return null
   }
-  return tooEarly
+  return { kept, lost }
 }
 
 /** Saves one runner, and tells whether it did. The id is fixed, so saving twice adds them once. */
@@ -59,9 +69,11 @@ export function useSaveRunner(
     }
     const runner = { ...details, id, raceYear, createdAt: before?.createdAt ?? tick() }
     const hasNewStart = before && startOf(atlas, before) !== startOf(atlas, runner)
-    const dropped = hasNewStart ? await confirmStart(runner, format) : []
-    if (!dropped) return false
-    edit((data) => withRunner(withoutSightings(data, dropped), runner))
+    const change = hasNewStart ? await confirmStart(before, runner, format) : { kept: [], lost: [] }
+    if (!change) return false
+    edit((data) =>
+      withRunner(withSightings(withoutSightings(data, change.lost), change.kept), runner),
+    )
     if (!before) toast({ message: `${runner.name} added` })
     return true
   }

@@ -29,7 +29,7 @@ it('asks before a later start drops a sighting', async () => {
   await editMaya()
   await tap(/^Wave 3/, 'radio')
   await tap('Save runner')
-  expect(screen.getByText(/too late for the Bay Ridge sighting at 10:18 AM/)).toBeOnTheScreen()
+  expect(screen.getByText(/doesn't fit the Bay Ridge sighting at 10:18 AM/)).toBeOnTheScreen()
   await tap('Keep editing')
   expect(await stored()).toMatchObject({ runners: [{ waveId: '2' }], sightings })
 
