@@ -58,6 +58,8 @@ const config: ExpoConfig = {
     supportsTablet: true,
     icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
     config: { usesNonExemptEncryption: false },
+    // Lets a leave alert through a Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],

@@ -77,7 +77,9 @@ describe('the iOS app', () => {
   })
 
   it('has no push entitlement and no background mode', () => {
-    expect(ios.entitlements).toEqual({})
+    expect(ios.entitlements).toEqual({
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    })
     expect(ios.infoPlist).not.toHaveProperty('UIBackgroundModes')
   })
 

@@ -86,7 +86,14 @@ export const notifier: Notifier = {
     await ensureChannel()
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, priority: 'high', data: { runnerId, kind, fireAt } },
+      content: {
+        title,
+        body,
+        sound: true,
+        priority: 'high',
+        interruptionLevel: 'timeSensitive',
+        data: { runnerId, kind, fireAt },
+      },
       trigger: triggerFor(fireAt),
     })
   },
