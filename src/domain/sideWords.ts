@@ -18,11 +18,15 @@ export function shortSide(spot: Spot, bibColor: BibColor | null): string {
     : `${COMPASS_NAMES[side.orange.compass]} side for an orange bib, ${side.others.compass} for blue or pink`
 }
 
+export function whereToLook({ runnerBearingDeg }: Spot): string {
+  const from = ['south', 'west', 'north', 'east'][Math.round(runnerBearingDeg / 90) % 4]
+  return `Runners come from the ${from}.`
+}
+
 /** The last step of every trip: which side of which corner, and where to look. */
 export function whereToStand(spot: Spot, bibColor: BibColor | null): Instruction {
   const side = standingSide(spot, bibColor)
-  const from = ['south', 'west', 'north', 'east'][Math.round(spot.runnerBearingDeg / 90) % 4]
-  const corner = `${standingPlace(spot)}. Runners come from the ${from}.`
+  const corner = `${standingPlace(spot)}. ${whereToLook(spot)}`
   if (side.kind === 'known') return { title: nameSide(side), detail: corner }
   return {
     title: shortSide(spot, bibColor),

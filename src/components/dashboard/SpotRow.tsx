@@ -1,19 +1,11 @@
 import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { Badge, NumberDot, Text, Touchable, type Surface } from '@/components/shared'
+import { Badge, NumberDot, Text, Touchable } from '@/components/shared'
+import { STATE_BADGES } from '@/components/spot/stateBadges'
 import { radius, space } from '@/constants/theme'
 import type { Spot } from '@/domain/atlas'
-import type { SpotState } from '@/domain/spotPlan'
 import { themedStyles } from '@/hooks/useColors'
 import { SpotAction, type SpotActionProps } from './SpotAction'
-
-const STATES: Record<SpotState, { label: string; variant: Surface }> = {
-  seen: { label: 'Seen', variant: 'accent' },
-  passed: { label: 'Passed', variant: 'quiet' },
-  reachable: { label: 'Reachable', variant: 'tint' },
-  'too late': { label: 'Too late', variant: 'warning' },
-  ahead: { label: 'Ahead', variant: 'quiet' },
-}
 
 interface SpotRowProps extends SpotActionProps {
   passing: string
@@ -47,7 +39,7 @@ export const SpotRow = memo(function SpotRow({
     <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
       <View style={[styles.row, !isFirst && styles.divided]}>
         <Touchable
-          aria-label={[spot.name, passing, lateness, STATES[state].label, note]
+          aria-label={[spot.name, passing, lateness, STATE_BADGES[state].label, note]
             .filter(Boolean)
             .join(', ')}
           onPress={() => onOpen(spot)}
@@ -69,7 +61,7 @@ export const SpotRow = memo(function SpotRow({
               )}
             </View>
             <View style={stacked ? styles.stateUnder : styles.stateBeside}>
-              <Badge {...STATES[state]} />
+              <Badge {...STATE_BADGES[state]} />
               {!!note && (
                 <Text variant="caption" tone="quiet">
                   {note}

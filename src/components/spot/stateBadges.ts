@@ -6,7 +6,7 @@ interface StateBadge {
   variant: Surface
 }
 
-const STATE_BADGES: Record<SpotState, StateBadge> = {
+export const STATE_BADGES: Record<SpotState, StateBadge> = {
   seen: { label: 'Seen', variant: 'accent' },
   passed: { label: 'Passed', variant: 'quiet' },
   reachable: { label: 'Reachable', variant: 'tint' },

@@ -3,6 +3,7 @@ import { sliceCourse } from '../course'
 import { movedBy, type LatLng } from '../geo'
 import { RACE_METERS } from '../pace'
 import type { BibColor } from '../records'
+import { whereToLook } from '../sideWords'
 import { arrowsAlong } from './arrows'
 import { curbsAt, type Curb } from './curbs'
 import {
@@ -43,13 +44,12 @@ function frame(spot: Spot, curbs: readonly Curb[]): Framing {
 }
 
 function describe({ spot, station }: SpotFacts, curbs: readonly Curb[]): string {
-  const from = ['south', 'west', 'north', 'east'][Math.round(spot.runnerBearingDeg / 90) % 4]
   const sides = curbs.map(({ side, title }) => {
     const lead = curbs.length > 1 ? `${title}: stand` : 'Stand'
     return `${lead} on the ${side.compass} side, the runner’s ${side.runnerSide}.`
   })
   return [
-    `Map of ${spot.corner}. Runners come from the ${from}.`,
+    `Map of ${spot.corner}. ${whereToLook(spot)}`,
     ...sides,
     `A dotted line marks the walk from ${station.name} station.`,
   ].join(' ')
