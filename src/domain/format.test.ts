@@ -6,8 +6,8 @@ const american = makeFormat({ hour12: true, units: 'mi' })
 const metric = makeFormat({ hour12: false, units: 'km' })
 
 it('carries sixty seconds of a pace into its minutes', () => {
-  expect(metric.pace(299.6)).toBe('5:00 /km')
-  expect(american.pace(335.3)).toBe('9:00 /mi')
+  expect(metric.pace(299.6)).toBe('5:00/km')
+  expect(american.pace(335.3)).toBe('9:00/mi')
 })
 
 it("follows the phone's clock style", () => {

@@ -61,7 +61,7 @@ export interface Format {
   rangeParts: (range: Range) => ClockParts
   /** The time after "Keep watching until". It rounds up, so that nobody gives up early. */
   watchEnd: (window: { watchUntil: Instant }) => string
-  /** "9:09 /mi", from seconds per kilometer. */
+  /** "9:09/mi", from seconds per kilometer. */
   pace: (pace: number) => string
   /** "Mile 11.4" or "Km 18.4". */
   courseMark: (meters: number) => string
@@ -99,7 +99,7 @@ export function makeFormat({ hour12, units }: { hour12: boolean; units: Units })
     clock: (at) => joined(clockParts(at)),
     range: (range) => joined(rangeParts(range)),
     watchEnd: ({ watchUntil }) => joined(clockParts(ceilMinute(watchUntil))),
-    pace: (pace) => `${sixties(Math.round((pace * unitMeters) / 1000))} /${units}`,
+    pace: (pace) => `${sixties(Math.round((pace * unitMeters) / 1000))}/${units}`,
     courseMark: (meters) => `${units === 'km' ? 'Km' : 'Mile'} ${(meters / unitMeters).toFixed(1)}`,
     length: (meters) => formatLength(meters, units),
   }

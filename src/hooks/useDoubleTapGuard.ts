@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 
-const DOUBLE_TAP_MILLISECONDS = 500
+export const DOUBLE_TAP_MILLISECONDS = 500
 
 interface DoubleTapGuard {
   /** True for a moment after a guarded tap. */

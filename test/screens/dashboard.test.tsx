@@ -18,10 +18,10 @@ import { aRunner, aSighting, at, JANUARY, someData } from '../support/raceDay'
 describe('around the hero card', () => {
   test('the goal gives way to the real pace after a sighting', async () => {
     await openDashboard(at('10:19'))
-    expectText('Wave 2 · goal 4:00 · 9:09 /mi')
+    expectText('Wave 2 · goal 4:00 · 9:09/mi')
     expectText('About mile 3.7 · estimated')
     await tap('I saw them pass here, Bay Ridge')
-    expectText('Real pace 9:25 /mi · finish 1:43–2:00')
+    expectText('Real pace 9:25/mi · finish 1:43–2:00')
     expectText('About mile 3.6 · estimated')
   })
 

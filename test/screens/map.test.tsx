@@ -12,14 +12,6 @@ import { metersBetween } from '@/domain/geo'
 import { SchemeContext } from '@/hooks/useColors'
 import { metersFromPath } from '../support/mapCases'
 
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Marker: 'Marker',
-  Polygon: 'Polygon',
-  Polyline: 'Polyline',
-}))
-
 const CREDIT = '© OpenStreetMap contributors · NYC Open Data · U.S. Census Bureau'
 
 function show(map: ReactElement) {

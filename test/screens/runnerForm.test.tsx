@@ -84,7 +84,7 @@ it('follows presets and steppers with the pace and the finish', async () => {
   await startOnMaya()
   expect(screen.getByText('1:35–1:55 PM')).toBeVisible()
   await tap('5:00', 'radio')
-  expect(screen.getByText('11:27 /mi')).toBeVisible()
+  expect(screen.getByText('11:27/mi')).toBeVisible()
   expect(screen.getByText('2:33–2:57 PM')).toBeVisible()
   await enter('Goal time', '3h42')
   await tap(/^Increase goal/)

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native'
 import { notificationAsync } from 'expo-haptics'
 import { DAY, MINUTE } from '@/domain/time'
 import { currentData } from '@/stores/dataStore'
-import { pickTime, tap, wait } from '../setup/harness'
-import { aRunner, aSighting, at, JANUARY } from '../support/raceDay'
+import { launchApp, pickTime, tap, wait } from '../setup/harness'
+import { aRunner, aSighting, at, JANUARY, someData } from '../support/raceDay'
 import { expectText, openDashboard, restart, saved, sawThem } from '../support/sightingScreens'
 
 async function changeSpot(name) {
@@ -23,7 +23,7 @@ describe('one tap', () => {
     expect(saved()).toEqual({ 'sunset-park': at('10:36:20') })
     expect(notificationAsync).toHaveBeenCalledTimes(1)
     expectText(
-      /^Seen at Sunset Park, 10:36 AM. Pace 9:40 \/mi, 3 min behind goal. Leave by \d+:\d\d AM for/,
+      /^Seen at Sunset Park, 10:36 AM. Pace 9:40\/mi, 3 min behind goal. Leave by \d+:\d\d AM for/,
     )
     await tap('Undo')
     expect(saved()).toEqual({})
@@ -66,7 +66,6 @@ describe('one tap', () => {
   it.each([
     [JANUARY, /^Maya starts at 9:45 AM on Sunday, November 7. A sighting can't/],
     [at('9:45'), /^Maya starts at 9:45 AM. A sighting can't/],
-    [at('12:00') + DAY, /^Maya raced on Sunday, November 7/],
   ])('is refused outside the race, with the reason (%#)', async (now, reason) => {
     await openDashboard(now)
     await sawThem()
@@ -74,6 +73,14 @@ describe('one tap', () => {
     await tap('OK')
     expect(saved()).toEqual({})
     expect(notificationAsync).not.toHaveBeenCalled()
+  })
+
+  it('is refused from a spot on the day after the race', async () => {
+    const route = ['Spot', { runnerId: 'maya', spotId: 'harlem' }]
+    await launchApp({ data: someData(), now: at('12:00') + DAY, route })
+    await tap('Saw them here')
+    expectText(/^Maya raced on Sunday, November 7/)
+    expect(saved()).toEqual({})
   })
 })
 
@@ -138,7 +145,7 @@ describe('a first sighting that fits a later wave', () => {
 
   it('changes the wave, and Undo changes it back', async () => {
     await tap('Yes, Wave 3 at 10:20 AM')
-    expectText(/Moved to Wave 3. Pace 9:14 \/mi, right on goal/)
+    expectText(/Moved to Wave 3. Pace 9:14\/mi, right on goal/)
     expect(currentData().runners).toEqual([aRunner({ waveId: '3' })])
     await tap('Undo')
     expect(currentData()).toMatchObject({ runners: [aRunner()], sightings: [] })

@@ -72,10 +72,10 @@ describe('an official split', () => {
   it('is previewed, leaves the spectator where they are, and survives a restart', async () => {
     await openDashboard('11:45')
     await typeSplit('13.1', '1:52:30')
-    expectText('Half at 11:37 AM · 8:35 /mi')
+    expectText('Half at 11:37 AM · 8:35/mi')
     expectText('1 h 52 min 30 s after the 9:45 AM start')
     await tap('Save split')
-    expectText(/^Half split saved. Pace 8:35 \/mi, 7 min ahead of goal. Leave by/)
+    expectText(/^Half split saved. Pace 8:35\/mi, 7 min ahead of goal. Leave by/)
     await restart()
     expect(saved()).toEqual({ 'split-21097': at('11:37:30') })
     expect(originName()).toBe('14 St-Union Sq')

@@ -20,6 +20,7 @@ jest.mock('react-native-maps', () => ({
   default: 'MapView',
   Marker: 'Marker',
   Polyline: 'Polyline',
+  Polygon: 'Polygon',
 }))
 jest.mock('expo-constants', () => ({
   __esModule: true,

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { themedStyles } from '@/hooks/useColors'
+import { DOUBLE_TAP_MILLISECONDS } from '@/hooks/useDoubleTapGuard'
 import { useIsTopOverlay } from '@/hooks/useOverlays'
 import { ModalLayer } from './ModalLayer'
 import { Toast } from './Toast'
@@ -10,6 +11,7 @@ import type { ModalLayerProps } from './types'
 export function Overlay({ label, onClose, children }: Omit<ModalLayerProps, 'covered'>): ReactNode {
   const styles = useStyles()
   const isTop = useIsTopOverlay()
+  const [openedAt] = useState(() => performance.now())
   return (
     <ModalLayer label={label} covered={!isTop} onClose={onClose}>
       <View style={styles.layer}>
@@ -18,7 +20,8 @@ export function Overlay({ label, onClose, children }: Omit<ModalLayerProps, 'cov
           onResponderRelease={(event) => {
             // A touch in a browser would go on to click whatever the backdrop covered.
             event.preventDefault()
-            onClose()
+            // The second half of a double tap must not close what the first half opened.
+            if (performance.now() - openedAt > DOUBLE_TAP_MILLISECONDS) onClose()
           }}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />

@@ -53,5 +53,5 @@ const alignments = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 })
-// In a row, phones wrap text only if it may shrink.
-const styles = StyleSheet.create({ text: { flexShrink: 1 } })
+// In a row, text wraps only if it may shrink.
+const styles = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0 } })
