@@ -1,10 +1,9 @@
-import UserX from 'lucide-react-native/icons/user-x'
 import { useCallback, type ReactNode } from 'react'
 import { Dashboard } from '@/components/dashboard/Dashboard'
-import { Button, EmptyState, Screen, ScreenHeader } from '@/components/shared'
 import type { Spot } from '@/domain/atlas'
 import { usePlan } from '@/hooks/usePlan'
 import { useAppNavigation, useParams } from '@/navigation/routes'
+import { NotFound } from './DeadEnd'
 
 export function DashboardScreen(): ReactNode {
   const navigation = useAppNavigation()
@@ -15,22 +14,7 @@ export function DashboardScreen(): ReactNode {
     [navigation, runnerId],
   )
 
-  if (!plan) {
-    return (
-      <Screen header={<ScreenHeader title="Runner" onBack={navigation.goBack} />}>
-        <EmptyState
-          icon={UserX}
-          title="This runner isn't here"
-          message="They were deleted, or added on another phone."
-        >
-          <Button
-            label="See your runners"
-            onPress={() => navigation.popTo('Tabs', { screen: 'Runners' })}
-          />
-        </EmptyState>
-      </Screen>
-    )
-  }
+  if (!plan) return <NotFound what="runner" />
   return (
     <Dashboard
       key={runnerId}

@@ -1,14 +1,10 @@
-import Users from 'lucide-react-native/icons/users'
 import { useState, type ReactNode } from 'react'
 import { RunnerForm } from '@/components/runnerForm/RunnerForm'
-import { Button, EmptyState, Screen, ScreenHeader } from '@/components/shared'
 import { hasRoomForRunner } from '@/domain/edits/runners'
 import { LIST_IS_FULL } from '@/domain/runnerForm'
 import { useRunners } from '@/hooks/usePlan'
 import { useAppNavigation, useParams } from '@/navigation/routes'
-
-const FULL = { title: 'Your list is full', message: LIST_IS_FULL }
-const GONE = { title: 'This runner isn’t on your list', message: 'They may have been deleted.' }
+import { DeadEnd, NotFound } from './DeadEnd'
 
 export function RunnerFormScreen(): ReactNode {
   const navigation = useAppNavigation()
@@ -19,14 +15,9 @@ export function RunnerFormScreen(): ReactNode {
   const title = runnerId ? 'Edit runner' : 'Add runner'
   const toList = (): void => navigation.popTo('Tabs', { screen: 'Runners' })
 
-  if (runnerId ? !runner : !hasRoomForRunner({ runners })) {
-    return (
-      <Screen header={<ScreenHeader title={title} onClose={navigation.goBack} />}>
-        <EmptyState icon={Users} {...(runnerId ? GONE : FULL)}>
-          <Button label="Back to Runners" onPress={toList} />
-        </EmptyState>
-      </Screen>
-    )
+  if (runnerId && !runner) return <NotFound what="runner" />
+  if (!runner && !hasRoomForRunner({ runners })) {
+    return <DeadEnd heading={title} title="Your list is full" message={LIST_IS_FULL} />
   }
   return (
     <RunnerForm

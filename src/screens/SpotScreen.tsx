@@ -1,8 +1,7 @@
-import MapPinOff from 'lucide-react-native/icons/map-pin-off'
 import Share from 'lucide-react-native/icons/share'
 import { useDeferredValue, type ReactNode } from 'react'
 import { SpotMap } from '@/components/map'
-import { Button, Card, EmptyState, IconButton, Screen, ScreenHeader } from '@/components/shared'
+import { Card, IconButton, Screen, ScreenHeader } from '@/components/shared'
 import {
   GettingThere,
   SpotActions,
@@ -20,6 +19,7 @@ import { useOutside } from '@/hooks/useOutside'
 import { usePlan } from '@/hooks/usePlan'
 import { useAppNavigation, useParams } from '@/navigation/routes'
 import { present } from '@/utils/lists'
+import { NotFound } from './DeadEnd'
 
 export function SpotScreen(): ReactNode {
   const { runnerId, spotId } = useParams<'Spot'>()
@@ -68,24 +68,6 @@ function SpotDetail({ plan, spotPlan }: { plan: RunnerPlan; spotPlan: SpotPlan }
           <Tips spot={spot} bibColor={runner.bibColor} />
         </>
       )}
-    </Screen>
-  )
-}
-
-function NotFound({ what }: { what: 'runner' | 'spot' }): ReactNode {
-  const navigation = useAppNavigation()
-  return (
-    <Screen header={<ScreenHeader title="Spot" onBack={navigation.goBack} />}>
-      <EmptyState
-        icon={MapPinOff}
-        title={`We can’t find that ${what}`}
-        message="The link may be old, or from another phone. Pick a runner to see their spots."
-      >
-        <Button
-          label="Back to Runners"
-          onPress={() => navigation.popTo('Tabs', { screen: 'Runners' })}
-        />
-      </EmptyState>
     </Screen>
   )
 }

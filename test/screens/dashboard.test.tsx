@@ -50,7 +50,7 @@ describe('around the hero card', () => {
 
   test('a runner who is gone leaves a way back', async () => {
     await openDashboard(JANUARY, someData({ runners: [] }))
-    await tap('See your runners')
+    await tap('Back to Runners')
     expect(navigationRef.getCurrentRoute().name).toBe('Runners')
   })
 })
