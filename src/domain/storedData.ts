@@ -1,5 +1,5 @@
 // The stored form of the user's data. Each record is checked alone, so a bad one costs only itself.
-import { parse as parseCutShort, Allow } from 'partial-json'
+import { parse as parsePartial, Allow } from 'partial-json'
 import * as z from 'zod/mini'
 import {
   dayChoicesSchema,
@@ -28,12 +28,17 @@ export function toStoredText({ settings, ...records }: UserData): string {
   return JSON.stringify({ version: STORAGE_VERSION, settings, ...records })
 }
 
+/** Stops after the last whole record, since half of one could pass for a whole one. */
+function parseCutShort(text: string): unknown {
+  return parsePartial(text.slice(0, text.lastIndexOf('}') + 1), Allow.COLLECTION)
+}
+
 /** Reads what it can of a stored document, and remembers whether it had to leave anything out. */
 class Salvage {
   lostSomething = false
 
   document(text: string): Record<string, unknown> {
-    for (const parse of [JSON.parse, (cut: string) => parseCutShort(cut, Allow.COLLECTION)]) {
+    for (const parse of [JSON.parse, parseCutShort]) {
       try {
         return anyObject.parse(parse(text))
       } catch {
