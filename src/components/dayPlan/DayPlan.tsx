@@ -13,8 +13,7 @@ import {
   type Choice,
 } from '@/components/shared'
 import type { Chance } from '@/domain/dayPlan/day'
-import { choicesWords, planHeadline } from '@/domain/dayPlan/words'
-import { formatCount, formatList } from '@/domain/format'
+import { choicesWords, planHeadline, stopCountWords } from '@/domain/dayPlan/words'
 import type { Origin } from '@/domain/origin'
 import { useDayChoices } from '@/hooks/useDayChoices'
 import { useFollowActions } from '@/hooks/useFollowedPlan'
@@ -51,7 +50,7 @@ export function DayPlan({
   openSpot,
   openDashboard,
 }: DayPlanProps): ReactNode {
-  const { choices, planned, mustPick } = useDayChoices()
+  const { choices, entrants, planned, mustPick } = useDayChoices()
   const { view, plan, best, followed, isSearching, canCompare, show } = useShownPlan(choices)
   const { follow, drop } = useFollowActions()
   const [sheet, setSheet] = useState<'choices' | 'share' | null>(null)
@@ -60,7 +59,7 @@ export function DayPlan({
   const next = plan?.stops[0]?.chances[0]
   const refusals = best?.refusals ?? []
   const name = view === 'followed' ? 'Following' : 'Best plan'
-  const status = next ? `${name} · ${formatCount(plan.stops.length, 'stop')}` : name
+  const status = next ? `${name} · ${stopCountWords(plan)}` : name
   const footer =
     next &&
     (view === 'followed' ? (
@@ -113,7 +112,7 @@ export function DayPlan({
             <ListRow
               icon={Users}
               title="Runners to see"
-              subtitle={formatList(planned.map((runner) => runner.name))}
+              subtitle={`${planned.length} of ${entrants.length}`}
               onPress={pickRunners}
             />
           )}

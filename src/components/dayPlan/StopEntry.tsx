@@ -43,7 +43,9 @@ export function StopEntry({ stop, onOpen }: StopEntryProps): ReactNode {
             >
               <RunnerAvatar runner={runner} size={26} />
               <Row grow wrap justify="between" style={styles.words}>
-                <Text variant="control">{runner.name}</Text>
+                <Text variant="control" style={styles.name}>
+                  {runner.name}
+                </Text>
                 <Text variant="control">{range}</Text>
               </Row>
               <Icon icon={ChevronRight} tone="quiet" size={16} />
@@ -58,5 +60,7 @@ export function StopEntry({ stop, onOpen }: StopEntryProps): ReactNode {
 const styles = StyleSheet.create({
   runners: { marginTop: space.xs, paddingVertical: 0, paddingHorizontal: 0 },
   runner: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm },
+  // On a narrow phone every range then drops under its name, and not only the long ones.
+  name: { minWidth: 72 },
   words: { columnGap: space.sm },
 })

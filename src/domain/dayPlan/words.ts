@@ -15,12 +15,18 @@ export function timesWords(count: number): string {
 
 /** "See both runners, 5 times in all". Sightings so far are part of the count. */
 export function planHeadline({ stops, tally }: Itinerary, pause: ' ' | '\n' = ' '): string {
-  if (stops.length === 0) return 'No stops fit'
   const met = tally.filter(({ seen, planned }) => seen + planned > 0)
+  if (met.length === 0) return 'No stops fit'
+  const verb = stops.length > 0 ? 'See' : 'You saw'
   const times = timesWords(met.reduce((sum, { seen, planned }) => sum + seen + planned, 0))
-  if (met.length === 1) return `See ${met[0]?.runner.name} ${times}`
+  if (met.length === 1) return `${verb} ${met[0]?.runner.name} ${times}`
   const everyone = met.length === 2 ? 'both' : `all ${met.length}`
-  return `See ${met.length < tally.length ? `${met.length} of ${tally.length}` : everyone} runners,${pause}${times} in all`
+  return `${verb} ${met.length < tally.length ? `${met.length} of ${tally.length}` : everyone} runners,${pause}${times} in all`
+}
+
+/** "3 stops", or "3 stops to go" once the day has begun. */
+export function stopCountWords({ stops, tally }: Itinerary): string {
+  return `${formatCount(stops.length, 'stop')}${tally.some(({ seen }) => seen > 0) ? ' to go' : ''}`
 }
 
 export function namesAt({ chances }: PlannedStop): string {
