@@ -5,7 +5,7 @@ import { isInTime, journeyFor, tripTo, type Move } from './journey'
 import { spotOrigin, type NoOriginReason, type Origin } from './origin'
 import type { Runner } from './records'
 import type { Situation } from './situation'
-import { isMove, type SpotPlan } from './spotPlan'
+import { isMove, isOver, type SpotPlan } from './spotPlan'
 import { minutesUntil, type Instant } from './time'
 
 export type Target = SpotPlan & Move
@@ -79,7 +79,6 @@ export function pickHero(
   spots: readonly SpotPlan[],
 ): Hero {
   const { now, origin, atSpotSince, heading, settings } = situation
-  const isOver = ({ state }: SpotPlan): boolean => state === 'seen' || state === 'passed'
   if (isOver(present(spots[spots.length - 1], 'finish'))) return { kind: 'finished' }
   if (origin.kind === 'none') return { kind: 'no-origin', reason: origin.reason }
 

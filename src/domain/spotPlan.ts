@@ -26,6 +26,10 @@ export interface SpotPlan {
   mayBeLate: boolean
 }
 
+export function isOver({ state }: SpotPlan): boolean {
+  return state === 'seen' || state === 'passed'
+}
+
 export function isMove(plan: SpotPlan): plan is SpotPlan & Move {
   return plan.passing !== null && plan.journey !== null
 }

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useCallback, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { BrokenPlanNotice } from '@/components/dayPlan/BrokenPlanNotice'
+import { FollowedPlanNotice } from '@/components/dayPlan/FollowedPlanNotice'
 import { StationSheet } from '@/components/origin/StationSheet'
 import { IconButton, Screen, ScreenHeader } from '@/components/shared'
 import {
@@ -79,7 +79,7 @@ export function Dashboard({
         footer={needsBar && <SightingBar plan={plan} />}
       >
         <SpotList plan={plan} onOpen={links.openSpot} onEdit={editSighting}>
-          <BrokenPlanNotice onReplan={openDayPlan} />
+          <FollowedPlanNotice runnerId={runner.id} onOpenPlan={openDayPlan} />
           <HeroCard plan={plan} actions={actions} />
           <ProgressCard plan={plan} onAddSplit={() => setRequest({ kind: 'split' })} />
           <SplitsCard plan={plan} onEdit={editSighting} />

@@ -5,6 +5,7 @@ import { isInTime, type Move } from '../journey'
 import type { RunnerPlan } from '../plan'
 import type { Runner } from '../records'
 import type { Situation } from '../situation'
+import { isOver, type SpotPlan } from '../spotPlan'
 import { ceilMinute, MINUTE, type Instant } from '../time'
 import {
   firstToLeave,
@@ -33,6 +34,17 @@ const leavesAfterWindow = (from: Stay, watch: Watch): boolean =>
 function moveOnCard(hero: Hero): Move | null {
   if (hero.kind === 'leave') return hero.target
   return hero.kind === 'at-spot' || hero.kind === 'on-the-way' ? hero.nextMove : null
+}
+
+/** Whether a runner's own stops are all made, and the day goes on with other runners'. */
+function hasLeftThePlan({ spots }: RunnerPlan, plans: readonly RunnerPlan[]): boolean {
+  const own = spots.filter(({ chosen }) => chosen)
+  const isAhead = ({ chosen, state }: SpotPlan): boolean => chosen && state === 'reachable'
+  return (
+    own.length > 0 &&
+    own.every((stop) => isOver(stop) || stop.presence) &&
+    plans.some((plan) => plan.spots.some(isAhead))
+  )
 }
 
 /** The move on a runner's card, unless the chosen stops already cover or outrank it. */
@@ -109,7 +121,7 @@ export function departuresOf(
   })
   const onCards = plans.flatMap((plan): Departure[] => {
     const watch = cardWatch(atlas, situation, stays, plan)
-    if (!watch) return []
+    if (!watch || hasLeftThePlan(plan, plans)) return []
     const misses = missedBy(watch, stayAt(stays, watch.journey.leaveBy), stays)
     return [{ ...watch, fireAt: fireAt(stays.first, watch), alsoSees: [], misses }]
   })

@@ -115,6 +115,17 @@ describe('chosen stops', () => {
     expect(alerts.map(({ body }) => body.includes('miss Maya'))).toEqual([false, true])
   })
 
+  it('are not pulled apart by a runner whose own stops are made', () => {
+    const stops = [...stopsOf('maya', 'atlantic'), ...stopsOf('ben', 'williamsburg')]
+    const sightings = [aSighting('atlantic', '10:56')]
+    const idsWith = (stops) =>
+      leaves(someData({ runners: [maya, ben], stops, sightings }), '10:57').map(
+        ({ runnerId }) => runnerId,
+      )
+    expect(idsWith(stops)).toEqual(['ben'])
+    expect(idsWith(stops.slice(1))).toContain('maya')
+  })
+
   it('need one trip for all the runners that they serve', () => {
     const stops = [...stopsOf('ben', 'atlantic'), ...stopsOf('maya', 'atlantic')]
     const alerts = leaves(someData({ runners: [ben, maya], stops }))
