@@ -1,8 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useCallback, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { AlertsOffNotice } from '@/components/alerts/AlertsOffNotice'
 import { FollowedPlanNotice } from '@/components/dayPlan/FollowedPlanNotice'
 import { StationSheet } from '@/components/origin/StationSheet'
+import { RehearseCard } from '@/components/rehearsal/RehearseCard'
 import { IconButton, Screen, ScreenHeader } from '@/components/shared'
 import {
   SightingBar,
@@ -22,6 +24,7 @@ import { HeroCard } from './hero/HeroCard'
 import type { HeroAnswers, HeroLinks } from './hero/types'
 import { paceWords } from './planWords'
 import { ProgressCard } from './ProgressCard'
+import { SplitReminder } from './SplitReminder'
 import { SpotList } from './SpotList'
 
 interface DashboardProps extends Omit<HeroLinks, 'changeOrigin'> {
@@ -50,6 +53,7 @@ export function Dashboard({
     [],
   )
 
+  const addSplit = (): void => setRequest({ kind: 'split' })
   const isOver = hasFinished(plan.progress) || daysUntilRace(runner.raceYear, plan.now) < 0
   // At a spot, the hero card has the sighting button.
   const needsBar = !isOver && hero.kind !== 'at-spot'
@@ -81,8 +85,11 @@ export function Dashboard({
         <SpotList plan={plan} onOpen={links.openSpot} onEdit={editSighting}>
           <FollowedPlanNotice runnerId={runner.id} onOpenPlan={openDayPlan} />
           <HeroCard plan={plan} actions={actions} />
-          <ProgressCard plan={plan} onAddSplit={() => setRequest({ kind: 'split' })} />
+          <SplitReminder plan={plan} onAddSplit={addSplit} />
+          {hero.kind !== 'finished' && <AlertsOffNotice />}
+          <ProgressCard plan={plan} onAddSplit={addSplit} />
           <SplitsCard plan={plan} onEdit={editSighting} />
+          {!isOver && <RehearseCard />}
         </SpotList>
       </Screen>
       {isGuarding && <View collapsable={false} style={StyleSheet.absoluteFill} />}
