@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
-import { toStoredText } from '@/domain/storedData'
 import { aRunner, at, someData } from '../test/support/raceDay'
 import { expectAccessible } from './support/axe'
+import { seed } from './support/seed'
 import { expect, test } from './support/test'
 
 const LEAVE = 'Leave by 9:20 AM for Maya'
@@ -11,9 +11,7 @@ const sent = (page: Page) => page.evaluate(() => window.sent.map(({ title }) => 
 
 async function openAt(page: Page, clock: string, data = someData()): Promise<void> {
   await page.clock.install({ time: at(clock) })
-  await page.addInitScript((text) => {
-    if (location.host) localStorage['cheerstop/data'] ??= text
-  }, toStoredText(data))
+  await seed(page, data)
   await page.goto('/info')
   await expect(page.getByRole('main').first()).toBeVisible()
 }

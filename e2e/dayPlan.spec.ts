@@ -1,7 +1,7 @@
-import { toStoredText } from '@/domain/storedData'
 import { twoRunners } from '../test/support/dayPlans'
 import { at } from '../test/support/raceDay'
 import { expectAccessible } from './support/axe'
+import { seed } from './support/seed'
 import { expect, test } from './support/test'
 
 test('plan, adopt, follow and repair a day for two runners', async ({ page }) => {
@@ -25,9 +25,7 @@ test('plan, adopt, follow and repair a day for two runners', async ({ page }) =>
 
   await test.step('plan the day, and change a choice', async () => {
     await page.clock.install({ time: at('9:00') })
-    await page.addInitScript((text) => {
-      localStorage['cheerstop/data'] ??= text
-    }, toStoredText(twoRunners()))
+    await seed(page, twoRunners())
     await page.goto('/')
     await button(/See both runners, 6 times in all/).click()
     await expectHeading(/^Best plan · 5 stops/)

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 import { LINKS } from '@/data/links'
-import { toStoredText } from '@/domain/storedData'
 import { aRunner, at, someData } from '../test/support/raceDay'
 import { expectAccessible } from './support/axe'
+import { seed } from './support/seed'
 import { expect, test } from './support/test'
 
 const HEADINGS = {
@@ -40,12 +40,7 @@ test.beforeEach(async ({ page }) => {
     aRunner({ id: 'jonas', name: 'Jonas', waveId: '3' }),
   ]
   await page.clock.install({ time: at('15:30') })
-  await page.addInitScript(
-    (text) => {
-      localStorage['cheerstop/data'] ??= text
-    },
-    toStoredText(someData({ runners })),
-  )
+  await seed(page, someData({ runners }))
 })
 
 test('the chips jump to each section and follow the scroll', async ({ page }) => {

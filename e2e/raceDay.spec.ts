@@ -2,9 +2,9 @@ import { spotById } from '@/data/spots'
 import { stationById } from '@/data/stations'
 import type { LatLng } from '@/domain/geo'
 import { standPoint } from '@/domain/sides'
-import { toStoredText } from '@/domain/storedData'
 import { aRunner, at, someData } from '../test/support/raceDay'
 import { expectAccessible } from './support/axe'
+import { seed } from './support/seed'
 import { expect, test } from './support/test'
 
 const DATA = someData({
@@ -28,9 +28,7 @@ test('a whole race day, from the start to the reunion', async ({ page, context }
   await test.step('leave the hotel in time', async () => {
     await page.clock.install({ time: at('9:00') })
     await standAt(stationById('R20')!)
-    await page.addInitScript((text) => {
-      localStorage['cheerstop/data'] ??= text
-    }, toStoredText(DATA))
+    await seed(page, DATA)
     await page.goto('/runner/maya')
     await expectHero(/^Leave by 9:2\d AM, .* from your location for Bay Ridge/)
     expect(await page.getByRole('main').innerText()).toMatch(/Leave by 9:2\d AM/)

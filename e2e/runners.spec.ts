@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test'
 import { toStoredText } from '@/domain/storedData'
 import { aRunner, JANUARY, someData } from '../test/support/raceDay'
 import { expectAccessible } from './support/axe'
+import { seed } from './support/seed'
 import { expect, test } from './support/test'
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
@@ -19,12 +20,7 @@ async function swipeLeft(row: Locator): Promise<void> {
 test.beforeEach(async ({ page }) => {
   const runners = [aRunner(), aRunner({ id: 'jonas', name: 'Jonas', waveId: '3' })]
   await page.clock.install({ time: JANUARY })
-  await page.addInitScript(
-    (text) => {
-      localStorage['cheerstop/data'] ??= text
-    },
-    toStoredText(someData({ runners })),
-  )
+  await seed(page, someData({ runners }))
   await page.goto('/')
 })
 

@@ -1,6 +1,6 @@
-import { toStoredText } from '@/domain/storedData'
 import { at, someData } from '../test/support/raceDay'
 import { expectAccessible } from './support/axe'
+import { seed } from './support/seed'
 import { expect, test } from './support/test'
 
 test('a spectator without location records, corrects and adds to their sightings', async ({
@@ -15,9 +15,7 @@ test('a spectator without location records, corrects and adds to their sightings
   }
 
   await page.clock.install({ time: at('11:09') })
-  await page.addInitScript((text) => {
-    localStorage['cheerstop/data'] ??= text
-  }, toStoredText(someData()))
+  await seed(page, someData())
   await page.goto('/runner/maya')
 
   await test.step('a first sighting reveals a later wave', async () => {
