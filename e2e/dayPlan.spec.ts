@@ -60,7 +60,7 @@ test('plan, adopt, follow and repair a day for two runners', async ({ page }) =>
     await expect(warning).toContainText('Jonas at Atlantic Avenue is out of reach')
     await expectAccessible(page)
     await button('See the best plan from here').click()
-    await expect(page.getByText('Atlantic Avenue doesn’t fit')).toBeVisible()
+    await expect(page.getByText("Atlantic Avenue doesn't fit")).toBeVisible()
     await button('Follow this plan').click()
     await expect(warning).toBeHidden()
   })

@@ -42,7 +42,7 @@ test('a swipe deletes a runner after asking, and does not open them', async ({ p
   await expect(card(page, 'Maya')).toBeHidden()
 })
 
-test('the browser’s Back and reload ask before losing what was typed', async ({ page }) => {
+test("the browser's Back and reload ask before losing what was typed", async ({ page }) => {
   await button(page, 'Add a runner').click()
   await page.getByLabel('Name').fill('Priya')
 
@@ -69,7 +69,7 @@ test('a failed save goes to each error, and a double click adds one runner', asy
   await page.getByLabel('Look for').fill('Green shirt')
   await button(page, 'Save runner').click()
   await expect(page.getByLabel('Name')).toBeFocused()
-  await expect(page.getByText('Enter your runner’s name.')).toBeInViewport()
+  await expect(page.getByText("Enter your runner's name.")).toBeInViewport()
   await expectAccessible(page)
 
   await page.getByLabel('Name').fill('Priya')
@@ -80,7 +80,7 @@ test('a failed save goes to each error, and a double click adds one runner', asy
   await page.getByRole('radio', { name: 'Wave 1' }).click()
   await button(page, 'Save runner').click()
   await expect(page.getByLabel('Bib number')).toBeFocused()
-  await expect(page.getByText(/^Enter only the bib’s digits/)).toBeInViewport()
+  await expect(page.getByText(/^Enter only the bib's digits/)).toBeInViewport()
 
   await page.getByLabel('Bib number').fill('12')
   await button(page, 'Save runner').dblclick()

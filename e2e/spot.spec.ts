@@ -15,7 +15,7 @@ test('with no signal, a visitor picks a station and gets every step', async ({ p
     'Uptown 6 train',
     'Get off at 110 St',
     'Walk three long blocks east',
-    'West side, runner’s left',
+    "West side, runner's left",
   ])
   await expect(page.getByRole('img', { name: /^Map of/ }).getByText('Stand here')).toBeVisible()
   await expect(page.getByText('No live data — check station signs')).toBeVisible()

@@ -52,7 +52,7 @@ describe('the base maps', () => {
     ).toEqual([])
   })
 
-  it('keep the whole course’s view inside the box where the source’s land ends', () => {
+  it("keep the whole course's view inside the box where the source's land ends", () => {
     const outside = cornersInView(sceneOfCourse(2026)).filter(
       ({ lat, lng }) => lat < 40.54 || lat > 40.88 || lng < -74.2 || lng > -73.8,
     )
@@ -69,9 +69,9 @@ describe('the finish area', () => {
     ['the first runner exit', 'Central Park West', 'W 76th St', runnerExits[0]],
     ['the second', 'Central Park West', 'W 75th St', runnerExits[1]],
     ['the third', 'Central Park West', 'W 74th St', runnerExits[2]],
-    ['the closed zone’s south end', 'Columbus Ave', 'W 66th St', runnersOnly[0]],
+    ["the closed zone's south end", 'Columbus Ave', 'W 66th St', runnersOnly[0]],
     ['its north end', 'Columbus Ave', 'W 81st St', runnersOnly[1]],
-    ['the reunion area’s south end', 'Broadway', 'W 63rd St', reunion[1]],
+    ["the reunion area's south end", 'Broadway', 'W 63rd St', reunion[1]],
   ])('puts %s at %s and %s', (_place, avenue, street, at) => {
     const streetsHere = baseMapFor('finish-area').streets.filter(({ paths }) =>
       paths.some((path) => metersFromPath(at!, path) < 8),

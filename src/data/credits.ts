@@ -27,7 +27,7 @@ export const CREDITS: readonly Credit[] = [
   },
   {
     subject: 'How runners slow down',
-    text: '“Keep watching until” is fitted on results that New York Road Runners published for past races. No runner’s result is in the app.',
+    text: "“Keep watching until” is fitted on results that New York Road Runners published for past races. No runner's result is in the app.",
   },
   {
     subject: 'Fonts',

@@ -35,7 +35,7 @@ export const SPOT_GUIDES: Record<string, SpotGuide> = {
     walkSteps: [],
     tips: [
       'If the exit is crowded, leave at Driggs Avenue and walk one block west on North 7th Street.',
-      'Every exit is on the runner’s right. The nearest official crossing is at Broadway, about 0.6 miles (1 km) back along the course.',
+      "Every exit is on the runner's right. The nearest official crossing is at Broadway, about 0.6 miles (1 km) back along the course.",
     ],
   },
   'long-island-city': {
@@ -98,7 +98,7 @@ export const SPOT_GUIDES: Record<string, SpotGuide> = {
     ],
     tips: [
       'Runners are on a long climb here, with just under 3 miles (5 km) to go.',
-      'The finish is on the far side of Central Park, and buses don’t cross Fifth Avenue during the race.',
+      "The finish is on the far side of Central Park, and buses don't cross Fifth Avenue during the race.",
     ],
   },
   finish: {
@@ -112,7 +112,7 @@ export const SPOT_GUIDES: Record<string, SpotGuide> = {
     gate: 'Central Park West & West 63rd Street',
     tips: [
       'Seats at the line need a ticket. The free standing area is about 550 to 1,600 feet (170 to 500 m) before it, and room is limited.',
-      'You can’t meet your runner at the line. Agree on a place outside the park, and allow 30 to 60 minutes.',
+      "You can't meet your runner at the line. Agree on a place outside the park, and allow 30 to 60 minutes.",
     ],
   },
 }

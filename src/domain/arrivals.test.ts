@@ -20,7 +20,7 @@ async function panel(arrivals, getAlerts = async () => [alert()], now = NOON) {
 }
 const panelAt = (clock, arrivals) => panel(arrivals, undefined, at(clock))
 
-it('lists this station’s next 30 minutes, soonest first', async () => {
+it("lists this station's next 30 minutes, soonest first", async () => {
   const elsewhere = train('12:05', { stationId: '621' })
   const arrivals = ['12:30:01', '12:30', '11:59:59', '12:00'].map((clock) => train(clock))
   expect(await panel([elsewhere, ...arrivals])).toEqual({
@@ -36,7 +36,7 @@ describe('old data', () => {
     expect((await panelAt('12:02:01', [train('12:10')])).asOf).toBe(NOON)
   })
 
-  it('is dated by the source’s own time, however fresh the reply', async () => {
+  it("is dated by the source's own time, however fresh the reply", async () => {
     expect((await panel([train('12:10', { fetchedAt: at('11:55') })])).asOf).toBe(at('11:55'))
   })
 

@@ -23,7 +23,7 @@ export function readCustomStart(
 
   const isEarly = start < firstStart
   const cause = isEarly
-    ? `before the race’s first start, at ${clock(firstStart)}`
+    ? `before the race's first start, at ${clock(firstStart)}`
     : `long after the last wave starts, at ${clock(lastWave)}`
   const { hour, minute } = clockTimeOf(start)
   const otherHalf = onRaceDay(raceYear, { hour: (hour + 12) % 24, minute })

@@ -31,11 +31,11 @@ describe('by subway', () => {
       'Uptown 4 or 5 train: Ride 4 stops. Its sign says Woodlawn or Eastchester-Dyre Av.',
       'Get off at 125 St: Exit at Lexington Avenue and East 125th Street.',
       'Walk three blocks west: East 125th Street, past Park and Madison, to Fifth Avenue.',
-      'East side, runner’s left: Fifth Avenue & 125th Street. Runners come from the north.',
+      "East side, runner's left: Fifth Avenue & 125th Street. Runners come from the north.",
     ])
   })
 
-  it('walks back to the train by Manhattan’s own compass', () => {
+  it("walks back to the train by Manhattan's own compass", () => {
     expect(words(atSpot('east-harlem'), 'mott-haven')[0]).toMatch(
       /^Walk to 110 St station: \d+ m west,/,
     )
@@ -97,7 +97,7 @@ describe('without a train', () => {
     expect(words(atSpot('harlem'), 'harlem')).toEqual([expect.stringMatching(/^East side/)])
   })
 
-  it('gives the exit to someone on any platform of the spot’s station', () => {
+  it("gives the exit to someone on any platform of the spot's station", () => {
     expect(words(station('235'), 'atlantic', 'orange')[0]).toMatch(/Pacific Street.*west side/)
   })
 
@@ -106,7 +106,7 @@ describe('without a train', () => {
     expect(steps.map(({ title }) => title)).toEqual([
       'From 110 St station',
       'Walk three long blocks east',
-      'West side, runner’s left',
+      "West side, runner's left",
     ])
   })
 })

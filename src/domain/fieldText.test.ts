@@ -8,7 +8,7 @@ const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: 'graph
 const seenCharacters = (text) => [...new Intl.Segmenter().segment(text)].length
 
 describe.each([
-  ['a name', readName, 40, { message: 'Enter your runner’s name.' }],
+  ['a name', readName, 40, { message: "Enter your runner's name." }],
   ['what to look for', readLookFor, 80, { value: '' }],
 ])('%s', (_field, read, limit, whenEmpty) => {
   it.each([
@@ -66,7 +66,7 @@ describe('a bib', () => {
   it('is optional', () => expect(readBib(' \u200b')).toEqual({ value: null }))
 
   it.each(['#', '12a45', '-12', '12.5', '12, 34', '1e5', '12O45'])('refuses %j', (typed) =>
-    expect(readBib(typed).message).toMatch(/only the bib’s digits/),
+    expect(readBib(typed).message).toMatch(/only the bib's digits/),
   )
 
   it.each(['1234567', '1,234,567', '1'.repeat(1_000_000)])(

@@ -30,7 +30,7 @@ export function readName(typed: string): Reading<string> {
   if (name === null) {
     return { message: `Shorten the name to ${LIMITS.nameCharacters} characters or fewer.` }
   }
-  return name ? { value: name } : { message: 'Enter your runner’s name.' }
+  return name ? { value: name } : { message: "Enter your runner's name." }
 }
 
 export function readLookFor(typed: string): Reading<string> {
@@ -49,6 +49,6 @@ export function readBib(typed: string): Reading<string | null> {
 
   const number = text.replace(BIB_LABEL, '')
   const digits = THOUSANDS.test(number) ? number.replace(/\D/g, '') : number
-  if (!/^\d+$/.test(digits)) return { message: 'Enter only the bib’s digits, like 12345.' }
+  if (!/^\d+$/.test(digits)) return { message: "Enter only the bib's digits, like 12345." }
   return digits.length > LIMITS.bibDigits ? tooLong : { value: digits }
 }

@@ -37,7 +37,7 @@ it('changes nothing when a runner is opened and saved', () => {
 it.each([
   ['21:45', '9:45 PM is long after the last wave starts, at 11:30 AM. Did you mean 9:45 AM?'],
   ['15:00', '3:00 PM is long after the last wave starts, at 11:30 AM. Choose an earlier time.'],
-  ['7:59', '7:59 AM is before the race’s first start, at 8:00 AM. Choose a later time.'],
+  ['7:59', "7:59 AM is before the race's first start, at 8:00 AM. Choose a later time."],
 ])('says why nobody starts at %s', (clock, message) => expect(startError(at(clock))).toBe(message))
 
 it('takes a custom start from 8:00 to 13:00, and at no other minute', () => {

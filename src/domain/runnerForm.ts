@@ -55,7 +55,7 @@ function readWith<Entry, Value>(
 }
 
 function readWave(waveId: string | null): Reading<string> {
-  return waveId ? { value: waveId } : { message: 'Choose their wave. It’s printed on the bib.' }
+  return waveId ? { value: waveId } : { message: "Choose their wave. It's printed on the bib." }
 }
 
 function readGoalSeconds(typed: string): Reading<number> {

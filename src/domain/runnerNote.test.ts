@@ -11,8 +11,8 @@ it('gives the distance, corner and side of each spot, in course order', () => {
   ])
 })
 
-it('asks for the bib’s color when the side depends on it', () => {
+it("asks for the bib's color when the side depends on it", () => {
   expect(runnerNote([spotById('atlantic')], null, format)).toMatch(
-    /left if your bib is orange, or your right if it’s blue or pink\.\nWhich color is your bib\?$/,
+    /left if your bib is orange, or your right if it's blue or pink\.\nWhich color is your bib\?$/,
   )
 })

@@ -9,7 +9,7 @@ function lookHere(spot: Spot, bibColor: BibColor | null, format: Format): string
   const hand =
     side.kind === 'known'
       ? `on your ${side.runnerSide} (${side.compass} side)`
-      : `on your ${side.orange.runnerSide} if your bib is orange, or your ${side.others.runnerSide} if it’s blue or pink`
+      : `on your ${side.orange.runnerSide} if your bib is orange, or your ${side.others.runnerSide} if it's blue or pink`
   return `${format.courseMark(spot.courseMeters)}: ${standingPlace(spot)}, ${hand}.`
 }
 
@@ -24,7 +24,7 @@ export function runnerNote(
     .map((spot) => lookHere(spot, bibColor, format))
   const needsColor = spots.some((spot) => standingSide(spot, bibColor).kind === 'either')
   return [
-    'I’ll be cheering for you! Look for me here:',
+    "I'll be cheering for you! Look for me here:",
     ...lines,
     ...(needsColor ? ['Which color is your bib?'] : []),
   ].join('\n')

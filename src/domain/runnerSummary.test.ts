@@ -25,12 +25,12 @@ it('counts down in words once leaving is urgent', () => {
   expect(notes).toEqual([undefined, 'Leave in 5 min', 'Leave now'])
 })
 
-it('names the runner’s next spot, and no leave time, without an origin', () => {
+it("names the runner's next spot, and no leave time, without an origin", () => {
   expect(summaryOf({ whereabouts: {} }, at('9:00'))).toEqual({
     label: 'Next spot',
     title: 'Bay Ridge',
     detail: '10:16–10:20',
-    note: 'Tap to say where you’ll start',
+    note: "Tap to say where you'll start",
   })
 })
 

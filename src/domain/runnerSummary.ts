@@ -58,7 +58,7 @@ export function summarizeRunner(plan: RunnerPlan, format: Format): RunnerSummary
       const ahead = spots.filter(({ state }) => state === 'ahead')
       const next = present(ahead.find(({ chosen }) => chosen) ?? ahead[0], 'spot ahead')
       const note =
-        hero.reason === 'searching' ? 'Finding where you are…' : 'Tap to say where you’ll start'
+        hero.reason === 'searching' ? 'Finding where you are…' : "Tap to say where you'll start"
       return {
         label: 'Next spot',
         ...spotWords(next, format),

@@ -15,7 +15,7 @@ describe.each(['bay-ridge', 'sunset-park', 'atlantic'].map(spotById))('at $name'
   ])('%s bibs are met on the %s side, never the %s', (bibColor, side, otherSide, hand) => {
     expect(exitWords(spot, bibColor)).toContain(`stairs on the ${side} side`)
     expect(allWords(spot, bibColor).toLowerCase()).not.toContain(otherSide)
-    expect(shortSide(spot, bibColor)).toBe(`Runner’s ${hand}`)
+    expect(shortSide(spot, bibColor)).toBe(`Runner's ${hand}`)
   })
 
   it('both sides are named when the color is unknown', () => {

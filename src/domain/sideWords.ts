@@ -5,16 +5,16 @@ import { standingSide, type Side } from './sides'
 
 const COMPASS_NAMES = { north: 'North', east: 'East', south: 'South', west: 'West' }
 
-/** "West side, runner’s left". */
+/** "West side, runner's left". */
 function nameSide({ compass, runnerSide }: Side): string {
-  return `${COMPASS_NAMES[compass]} side, runner’s ${runnerSide}`
+  return `${COMPASS_NAMES[compass]} side, runner's ${runnerSide}`
 }
 
-/** "Runner’s right", for under a label such as "Stand on". */
+/** "Runner's right", for under a label such as "Stand on". */
 export function shortSide(spot: Spot, bibColor: BibColor | null): string {
   const side = standingSide(spot, bibColor)
   return side.kind === 'known'
-    ? `Runner’s ${side.runnerSide}`
+    ? `Runner's ${side.runnerSide}`
     : `${COMPASS_NAMES[side.orange.compass]} side for an orange bib, ${side.others.compass} for blue or pink`
 }
 
@@ -30,7 +30,7 @@ export function whereToStand(spot: Spot, bibColor: BibColor | null): Instruction
   if (side.kind === 'known') return { title: nameSide(side), detail: corner }
   return {
     title: shortSide(spot, bibColor),
-    detail: `${corner} ${COMPASS_NAMES[side.orange.compass]} is the runner’s ${side.orange.runnerSide}.`,
+    detail: `${corner} ${COMPASS_NAMES[side.orange.compass]} is the runner's ${side.orange.runnerSide}.`,
   }
 }
 
@@ -56,6 +56,6 @@ export function tipsFor(spot: Spot, bibColor: BibColor | null): readonly string[
   const advice =
     side.kind === 'known'
       ? `${bibColor} bibs run on the ${side.compass} side. Check the stairs`
-      : 'the bib’s color sets the side. Ask your runner'
+      : "the bib's color sets the side. Ask your runner"
   return [`Fourth Avenue is divided, and ${advice} before you go up.`, ...spot.tips]
 }

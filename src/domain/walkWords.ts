@@ -30,7 +30,7 @@ export function walkWords(
   const wind = WINDS[Math.round(localDeg / 45) % WINDS.length]
 
   const title = `Walk to ${name}`
-  if (meters <= STAIRS_METERS) return { title, detail: 'It’s right by you.' }
+  if (meters <= STAIRS_METERS) return { title, detail: "It's right by you." }
   const stairs = movedBy(from, meters - STAIRS_METERS, bearingDeg)
   const way = `${format.length(meters)} ${wind}, about ${formatMinutes(Math.ceil(walkingMinutes(meters)))}.`
   return countCrossings(from, stairs, course.points) > 0

@@ -10,7 +10,7 @@ async function deleteRunner({ id, name }: Runner): Promise<boolean> {
   const losses = ['schedule', 'alerts', ...(length > 0 ? [formatCount(length, 'sighting')] : [])]
   const isConfirmed = await ask({
     title: `Delete ${name}?`,
-    message: `Their ${formatList(losses)} go too. This can’t be undone.`,
+    message: `Their ${formatList(losses)} go too. This can't be undone.`,
     choices: [
       { label: 'Delete', value: true, tone: 'danger' },
       { label: 'Cancel', value: false },

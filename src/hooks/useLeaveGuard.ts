@@ -6,7 +6,7 @@ import { ask, type Question } from '@/stores/feedbackStore'
 
 const DISCARD: Question<boolean> = {
   title: 'Discard your changes?',
-  message: 'What you entered hasn’t been saved.',
+  message: "What you entered hasn't been saved.",
   choices: [
     { label: 'Discard', value: true, tone: 'danger' },
     { label: 'Keep editing', value: false },

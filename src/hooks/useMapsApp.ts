@@ -4,7 +4,7 @@ import { toast } from '@/stores/feedbackStore'
 
 function directionsTo(station: Station): void {
   openTransitDirections(station).catch(() =>
-    toast({ message: `Couldn’t open your maps app. Follow the steps here to ${station.name}.` }),
+    toast({ message: `Couldn't open your maps app. Follow the steps here to ${station.name}.` }),
   )
 }
 

@@ -31,7 +31,7 @@ export function DayPlanScreen(): ReactNode {
         <EmptyState
           icon={Route}
           title="No one to plan for yet"
-          message="Add a runner in the next race, and Cheerstop finds the stops where you’ll see them most."
+          message="Add a runner in the next race, and Cheerstop finds the stops where you'll see them most."
         >
           <Button label="Add runner" onPress={() => navigation.navigate('RunnerForm')} />
         </EmptyState>

@@ -102,7 +102,7 @@ describe('at the spot', () => {
     )
     expectText('Stay here · Williamsburg 11:25–11:34')
     expectText(/^Keep watching until 11:4\d AM$/)
-    expectText('Runner’s right')
+    expectText("Runner's right")
     expectText('Yellow cap')
     expectText('Then Mott Haven')
     expect(screen.queryByText(/^Only if/)).toBeNull()

@@ -48,7 +48,7 @@ it('shows a choice before the search for it ends, and says why a pin cannot work
   expect(screen.getByText('Follow this plan', { hidden: true })).toBeDisabled()
   expect(searches()).toBe(before)
   await settle()
-  expect(screen.getAllByText('Its station isn’t fully step-free.')[0]).toBeOnTheScreen()
+  expect(screen.getAllByText("Its station isn't fully step-free.")[0]).toBeOnTheScreen()
 })
 
 it('keeps stops that were chosen by hand until the best plan is followed', async () => {

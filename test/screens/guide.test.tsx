@@ -62,15 +62,15 @@ describe('the bib', () => {
   it('is blank without a runner', async () => {
     await openGuide({ runners: [] })
     expectPicture(/bib: the number on blue, orange or pink/)
-    expectPicture(/West side, the runner’s left: orange bibs/)
+    expectPicture(/West side, the runner's left: orange bibs/)
   })
 
-  it('shows each runner’s own, and their side of Fourth Avenue', async () => {
+  it("shows each runner's own, and their side of Fourth Avenue", async () => {
     await openGuide({ runners: [maya, { ...jonas, bibColor: null }] })
     expectPicture(/number 24817 on orange, with wave 2/)
     await tap('Next runner')
     expectPicture(/the number on blue, orange or pink, with wave 3/)
-    expectText('West side, runner’s left')
+    expectText("West side, runner's left")
     expect(screen.queryByText(/East side,/)).toBeNull()
   })
 })

@@ -28,7 +28,7 @@ const jumps = () =>
 const currentChip = () =>
   within(screen.getByLabelText('Sections')).getByRole('tab', { selected: true })
 
-it('jumps to a chip’s section, and keeps that chip lit on the way', async () => {
+it("jumps to a chip's section, and keeps that chip lit on the way", async () => {
   await openGuide()
   layOut()
   await tap('Bronx', 'tab')

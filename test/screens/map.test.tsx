@@ -33,7 +33,7 @@ beforeEach(() => {
   Constants.expoConfig.extra.hasMapsKey = true
 })
 
-describe('a spot on the phone’s own map', () => {
+describe("a spot on the phone's own map", () => {
   it.each(spots)('gets the course, the walk and the pins at $name', (spot) => {
     show(spotMap(spot.id, 'blue'))
     const [walk, course] = propsOf('Polyline')
@@ -105,7 +105,7 @@ describe('a spot on the drawn map', () => {
     expect(wordsIn()).toEqual(expect.arrayContaining(['Stand here', '6', 'E 110th St', 'N']))
     expect(screen.getByText(CREDIT)).toBeOnTheScreen()
     expect(screen.getByRole('img')).toHaveAccessibleName(
-      /Runners come from the south\. Stand on the west side, the runner’s left\./,
+      /Runners come from the south\. Stand on the west side, the runner's left\./,
     )
   })
 
@@ -137,7 +137,7 @@ describe('the course map', () => {
     expect(screen.getByText('M', { includeHiddenElements: true })).toBeTruthy()
     expect(screen.getByRole('img')).toHaveAccessibleName(/Maya is at the start/)
     screen.rerender(withMayaAt(16_000))
-    expect(screen.getByRole('img')).toHaveAccessibleName(/Maya’s next spot should be Williamsburg/)
+    expect(screen.getByRole('img')).toHaveAccessibleName(/Maya's next spot should be Williamsburg/)
     screen.rerender(withMayaAt(42_195))
     expect(screen.getByRole('img')).toHaveAccessibleName(/Maya should have finished/)
     expect(baseMapFor).toHaveBeenCalledTimes(1)

@@ -19,7 +19,7 @@ it('shows the empty state and its Add button (acceptance check 1)', async () => 
   expect(openScreen()).toBe('RunnerForm')
 })
 
-it('gives each runner’s wave, goal and next spot, and opens their dashboard', async () => {
+it("gives each runner's wave, goal and next spot, and opens their dashboard", async () => {
   await launchApp({ data: someData({ runners: [aRunner(), jonas] }), now: at('10:43') })
   expect(card('Maya')).toHaveTextContent(/Wave 2 · 9:45 AM · goal 4:00/)
   expect(card('Maya')).toHaveTextContent(/Williamsburg11:25–11:34 AMLeave by11:04 AM/)
@@ -47,7 +47,7 @@ it('gives the date before race day, and puts nobody on the map', async () => {
 
 it('puts only those who have started on the map', async () => {
   await launchApp({ data: someData({ runners: [aRunner(), jonas] }), now: at('10:43') })
-  expect(screen.getByRole('img', { name: /Maya’s next spot should be Atlantic/ })).toBeVisible()
+  expect(screen.getByRole('img', { name: /Maya's next spot should be Atlantic/ })).toBeVisible()
   expect(screen.queryByRole('img', { name: /Jonas/ })).toBeNull()
 })
 

@@ -24,7 +24,7 @@ it('gives the times, the walk, the way there and the scheduled trains', async ()
     'Leave by',
     '10 min · 0.4 mi',
     'Get off at 110 St',
-    'West side, runner’s left',
+    "West side, runner's left",
     'Not step-free',
     NO_LIVE_DATA,
     'Scheduled on Sundays',
@@ -44,9 +44,9 @@ it('acceptance 8: offline, the message shows and the map and walk still render',
   expectText(NO_LIVE_DATA, '10 min · 0.4 mi', 'Walk three long blocks east')
 })
 
-it('sends an orange bib’s spectator up the west stairs', async () => {
+it("sends an orange bib's spectator up the west stairs", async () => {
   await openSpot('atlantic', { data: someData({ runners: [aRunner({ bibColor: 'orange' })] }) })
-  expectText(/stairs on the west side/, 'West side, runner’s left')
+  expectText(/stairs on the west side/, "West side, runner's left")
   expect(screen.queryByText(/east side/i)).toBeNull()
 })
 
@@ -83,7 +83,7 @@ it('opens transit directions to the station, and says so when it cannot', async 
   )
   openURL.mockRejectedValueOnce(new Error('No app'))
   await tap('Directions')
-  expect(screen.getByText(/^Couldn’t open your maps app/)).toBeOnTheScreen()
+  expect(screen.getByText(/^Couldn't open your maps app/)).toBeOnTheScreen()
 })
 
 it('tells the runner the mile, corner and side', async () => {
@@ -108,7 +108,7 @@ it('makes a stop and clears it, ahead of race day', async () => {
 it('drops the trip after "I\'m here"', async () => {
   await openSpot('harlem')
   await tap(/^I'm here/)
-  expectText('You are here', 'East side, runner’s left')
+  expectText('You are here', "East side, runner's left")
   expect(screen.queryByText(/^Get off at/)).toBeNull()
 })
 
@@ -122,7 +122,7 @@ it('records a sighting now', async () => {
 it.each([
   [/^Saw them earlier/, []],
   [/^Edit this sighting/, [aSighting('bay-ridge', '10:18')]],
-])('sets a sighting’s time through %s', async (row, sightings) => {
+])("sets a sighting's time through %s", async (row, sightings) => {
   await openSpot('bay-ridge', { data: someData({ sightings }) })
   await tap(row)
   await pickTime('Time seen', at('10:20'))
@@ -135,7 +135,7 @@ it.each([
   ['spot', 'maya', 'nowhere'],
 ])('leads back from a link to an unknown %s', async (what, runnerId, spotId) => {
   await openSpot(spotId, { runnerId })
-  expectText(`We can’t find that ${what}`)
+  expectText(`We can't find that ${what}`)
   await tap('Back to Runners')
   expect(navigationRef.getCurrentRoute().name).toBe('Runners')
 })

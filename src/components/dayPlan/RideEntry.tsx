@@ -14,7 +14,7 @@ const COMFORTABLE_MINUTES = 5
 const SOON_MINUTES = 60
 
 function slackWords(minutes: number): string {
-  if (minutes < 0) return 'Only if they’re on time'
+  if (minutes < 0) return "Only if they're on time"
   return minutes === 0 ? 'No time to spare' : `${formatMinutes(minutes)} to spare`
 }
 
@@ -24,7 +24,7 @@ export function RideEntry({ stop, isFirst }: { stop: PlannedStop; isFirst: boole
   if (presence) {
     return (
       <Text variant="strong" tone="accent">
-        {presence === 'here' ? 'You’re here' : 'You’re on your way'}
+        {presence === 'here' ? "You're here" : "You're on your way"}
       </Text>
     )
   }
@@ -37,7 +37,7 @@ export function RideEntry({ stop, isFirst }: { stop: PlannedStop; isFirst: boole
           {afterSeeing ? `Leave once you see ${afterSeeing.name}` : `Leave by ${time}`}
         </Text>
         {afterSeeing && (
-          <Text variant="caption" tone="quiet">{`By ${time}, if they’re on time`}</Text>
+          <Text variant="caption" tone="quiet">{`By ${time}, if they're on time`}</Text>
         )}
       </Column>
       <Row wrap gap="xs" justify="between">

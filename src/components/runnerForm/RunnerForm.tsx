@@ -53,7 +53,7 @@ export function RunnerForm({
             name="name"
             label="Name"
             variant="large"
-            placeholder="Who’s running?"
+            placeholder="Who's running?"
             autoFocus={!runner}
             autoCapitalize="words"
             autoCorrect={false}
@@ -74,7 +74,7 @@ export function RunnerForm({
             name="lookFor"
             label="Look for"
             optional
-            placeholder="What they’ll wear"
+            placeholder="What they'll wear"
           />
         </View>
         {runner && (

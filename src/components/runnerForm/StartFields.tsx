@@ -63,7 +63,7 @@ export function StartFields({ control, raceYear }: StartFieldsProps): ReactNode 
         <View style={styles.custom}>
           <TimeField
             label="Custom start"
-            hint="Used in place of the wave’s time."
+            hint="Used in place of the wave's time."
             raceYear={raceYear}
             value={customStart}
             onChange={(start) => void setCustomStart(start)}

@@ -30,7 +30,8 @@ export function PermissionSection(): ReactNode {
         />
         {!openApp && (
           <Footnote>
-            To change these, open the site settings beside your browser’s address bar, then reload.
+            To change these, open the site settings beside your browser&apos;s address bar, then
+            reload.
           </Footnote>
         )}
       </GroupedCard>

@@ -38,7 +38,7 @@ export function GettingThere({ spotPlan, station, bibColor }: GettingThereProps)
             message={
               journey
                 ? `From ${journey.origin.name}`
-                : 'Say where you’re starting, to get your trains and the time to leave.'
+                : "Say where you're starting, to get your trains and the time to leave."
             }
             // A trip under way keeps the origin that it set off from.
             action={presence === 'heading' ? undefined : pickOrigin}
@@ -53,7 +53,7 @@ export function GettingThere({ spotPlan, station, bibColor }: GettingThereProps)
           <Divider />
           <Column gap="xs" align="start">
             <Text variant="caption" tone="quiet">
-              Based on a usual Sunday’s service.
+              Based on a usual Sunday&apos;s service.
             </Text>
             <TextLink
               tight

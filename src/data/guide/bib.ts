@@ -25,8 +25,8 @@ export const BLANK_BIB = { number: '00000', wave: '1–5', corral: 'A–F' } as 
 
 /** The roadway of each color until the three routes merge. Runners head north. */
 export const FOURTH_AVENUE: Record<'west' | 'east', Roadway> = {
-  west: { title: 'West side', hand: 'Runner’s left', colors: ['orange'] },
-  east: { title: 'East side', hand: 'Runner’s right', colors: ['blue', 'pink'] },
+  west: { title: 'West side', hand: "Runner's left", colors: ['orange'] },
+  east: { title: 'East side', hand: "Runner's right", colors: ['blue', 'pink'] },
 }
 
 export const FOURTH_AVENUE_FACTS: readonly Fact[] = [

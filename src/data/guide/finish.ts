@@ -18,7 +18,7 @@ export const WALK_OFF: readonly WalkOffStep[] = [
   {
     symbol: 'flag',
     title: 'Crosses the line',
-    text: 'On West Drive, level with West 67th Street. You can’t meet them here.',
+    text: "On West Drive, level with West 67th Street. You can't meet them here.",
     measure: () => '0 min',
   },
   {

@@ -25,7 +25,7 @@ export const FARES = {
     {
       symbol: 'works',
       title: 'Look up weekend changes',
-      text: 'Cheerstop plans on an ordinary Sunday, and doesn’t know of track work.',
+      text: "Cheerstop plans on an ordinary Sunday, and doesn't know of track work.",
     },
   ] satisfies Fact[],
 }
@@ -68,7 +68,7 @@ export const CROSSING_FACTS: readonly Fact[] = [
   {
     symbol: 'walk',
     title: 'First to Fifth needs no crossing',
-    text: 'Walk from First Avenue’s west side to Fifth’s east side, between about 90th and 120th Streets.',
+    text: "Walk from First Avenue's west side to Fifth's east side, between about 90th and 120th Streets.",
   },
   {
     symbol: 'eye',
@@ -85,5 +85,5 @@ export const STEP_FREE_NOTES: Readonly<Record<string, string>> = {
 export const ACCESS_FACT: Fact = {
   symbol: 'accessibility',
   title: 'Check the whole trip',
-  text: 'Cheerstop’s routes don’t account for stairs or elevator outages. The race takes requests at accessibility@nyrr.org.',
+  text: "Cheerstop's routes don't account for stairs or elevator outages. The race takes requests at accessibility@nyrr.org.",
 }

@@ -18,7 +18,7 @@ export const TO_BRING: PackingList = {
 }
 
 export const BANNED: PackingList = {
-  note: 'Not allowed in race venues, such as the finish. Service animals may enter. This is an older list of the organizer’s, and police have the last word.',
+  note: "Not allowed in race venues, such as the finish. Service animals may enter. This is an older list of the organizer's, and police have the last word.",
   items: [
     { symbol: 'backpack', title: 'Backpacks' },
     { symbol: 'stroller', title: 'Strollers' },

@@ -58,14 +58,14 @@ describe('the best plan', () => {
     [
       { stepFree: true, spots: { 'bay-ridge': 'pin' } },
       JANUARY,
-      /^Bay Ridge doesn’t fit: .* step-free/,
+      /^Bay Ridge doesn't fit: .* step-free/,
     ],
-    [{ spots: { 'bay-ridge': 'pin' } }, at('10:30'), /can’t get there in time/],
+    [{ spots: { 'bay-ridge': 'pin' } }, at('10:30'), /can't get there in time/],
     [{ spots: { 'bay-ridge': 'pin' } }, at('12:00'), /already passed/],
     [
       { maxStops: 1, endAtFinish: true, spots: { atlantic: 'pin' } },
       JANUARY,
-      /^The day can’t end at the finish: .* limit/,
+      /^The day can't end at the finish: .* limit/,
     ],
     [{ endAtFinish: true, spots: { finish: 'skip' } }, JANUARY, /chose to skip/],
     [
@@ -102,12 +102,12 @@ describe('shared text', () => {
       1. Bay Ridge (Km 5.8)
       Maya: 10:16–10:20
       Jonas: 10:57–11:01
-      Fourth Avenue & Bay Ridge Avenue. Runner’s right.
+      Fourth Avenue & Bay Ridge Avenue. Runner's right.
       Leave 14 St-Union Sq by 09:20. N train, then R train, 51 min.
 
       2. Atlantic Avenue (Km 12.5)
       Jonas: 11:39–11:46
-      Fourth Avenue & Pacific Street. Runner’s right.
+      Fourth Avenue & Pacific Street. Runner's right.
       Leave Bay Ridge after we see Jonas, by about 10:59. R train, 35 min.
 
       All times are estimates, in New York time."
@@ -117,9 +117,9 @@ describe('shared text', () => {
   it('gives each runner only their own corners', () => {
     expect(runnerTexts(plan, format).map(({ text }) => text)).toMatchInlineSnapshot(`
       [
-        "I’ll be cheering for you! Look for me here:
+        "I'll be cheering for you! Look for me here:
       Km 5.8: Fourth Avenue & Bay Ridge Avenue, on your right (east side).",
-        "I’ll be cheering for you! Look for me here:
+        "I'll be cheering for you! Look for me here:
       Km 5.8: Fourth Avenue & Bay Ridge Avenue, on your right (east side).
       Km 12.5: Fourth Avenue & Pacific Street, on your right (east side).",
       ]

@@ -14,7 +14,7 @@ export function tripWords({ journey }: PlannedStop, trains: readonly RideLeg[]):
 }
 
 function wayThere(stop: PlannedStop, trains: readonly RideLeg[], format: Format): string {
-  if (stop.presence) return stop.presence === 'here' ? 'We’re here now.' : 'We’re on our way.'
+  if (stop.presence) return stop.presence === 'here' ? "We're here now." : "We're on our way."
   const { origin, leaveBy } = stop.journey
   // "Your location" would mean the reader's.
   const from = origin.place.kind === 'location' ? '' : ` ${origin.name}`

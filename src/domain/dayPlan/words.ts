@@ -7,7 +7,7 @@ import type { LostStop } from './followedPlan'
 import type { Itinerary, PlannedStop } from './itinerary'
 
 export const STEP_FREE_CAVEAT =
-  'Each stop’s station is step-free. Changes on the way may not be, so check the whole trip.'
+  "Each stop's station is step-free. Changes on the way may not be, so check the whole trip."
 
 export function timesWords(count: number): string {
   return ['not at all', 'once', 'twice'][count] ?? `${count} times`
@@ -58,7 +58,7 @@ export function choicesWords({ maxStops, endAtFinish, stepFree, spots }: DayChoi
 }
 
 export function refusalTitle({ wish, spot }: Refusal): string {
-  return wish === 'finish' ? 'The day can’t end at the finish' : `${spot.name} doesn’t fit`
+  return wish === 'finish' ? "The day can't end at the finish" : `${spot.name} doesn't fit`
 }
 
 export function refusalReason(refusal: Refusal): string {
@@ -66,15 +66,15 @@ export function refusalReason(refusal: Refusal): string {
     case 'skipped':
       return 'You chose to skip that spot.'
     case 'has-steps':
-      return 'Its station isn’t fully step-free.'
+      return "Its station isn't fully step-free."
     case 'passed':
       return 'Everyone has already passed it.'
     case 'too-late':
-      return 'You can’t get there in time from where you are.'
+      return "You can't get there in time from where you are."
     case 'stop-limit':
       return 'It would go over your limit on stops.'
     case 'clash':
-      return `There isn’t time for it as well as ${formatList(refusal.rivals.map(({ name }) => name))}.`
+      return `There isn't time for it as well as ${formatList(refusal.rivals.map(({ name }) => name))}.`
   }
 }
 
@@ -84,7 +84,7 @@ export function lostWords(
   others: number,
   format: Format,
 ): { title: string; message: string } {
-  const rest = others > 0 ? ` You’d also lose ${formatCount(others, 'later sighting')}.` : ''
+  const rest = others > 0 ? ` You'd also lose ${formatCount(others, 'later sighting')}.` : ''
   return {
     title: `${chance.runner.name} at ${chance.spot.name} is out of reach`,
     message: `They pass at ${format.range(chance.passing)}, too soon to get there from ${from}.${rest}`,

@@ -49,5 +49,5 @@ export function courseScene(course: CoursePath, spots: readonly Spot[]): Scene {
 export function describePosition(name: string, meters: number, spots: readonly Spot[]): string {
   if (meters <= 0) return `${name} is at the start.`
   const next = spots.find(({ courseMeters }) => courseMeters > meters)
-  return next ? `${name}’s next spot should be ${next.name}.` : `${name} should have finished.`
+  return next ? `${name}'s next spot should be ${next.name}.` : `${name} should have finished.`
 }

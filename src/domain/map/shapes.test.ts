@@ -20,7 +20,7 @@ describe('overlaps', () => {
 })
 
 describe('fitsIn', () => {
-  it('counts a shape’s thickness', () => {
+  it("counts a shape's thickness", () => {
     const size = { width: 100, height: 50 }
     expect(fitsIn(bar(20, 25, 80, 25, 10), size)).toBe(true)
     expect(fitsIn(bar(20, 45, 80, 45, 10), size)).toBe(false)

@@ -46,7 +46,7 @@ function frame(spot: Spot, curbs: readonly Curb[]): Framing {
 function describe({ spot, station }: SpotFacts, curbs: readonly Curb[]): string {
   const sides = curbs.map(({ side, title }) => {
     const lead = curbs.length > 1 ? `${title}: stand` : 'Stand'
-    return `${lead} on the ${side.compass} side, the runner’s ${side.runnerSide}.`
+    return `${lead} on the ${side.compass} side, the runner's ${side.runnerSide}.`
   })
   return [
     `Map of ${spot.corner}. ${whereToLook(spot)}`,

@@ -69,7 +69,7 @@ function OwnBib(): ReactNode {
           onChange={(next) => setChosenId(pages[next]?.id)}
         />
       ) : (
-        shown && <Text variant="strong" align="center">{`${shown.runner.name}’s bib`}</Text>
+        shown && <Text variant="strong" align="center">{`${shown.runner.name}'s bib`}</Text>
       )}
       <BibDrawing
         bib={shown?.runner.bib ?? null}

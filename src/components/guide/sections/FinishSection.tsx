@@ -27,7 +27,7 @@ export function FinishSection(): ReactNode {
       <Topic title="Where to watch and meet" edition={{ year: finishArea.year, of: 'map' }}>
         <FactCard picture={<FinishMap />} facts={FINISH_FACTS} />
       </Topic>
-      <Topic title="If it’s a long day" edition={{ year: GUIDE_YEAR, of: 'rules' }}>
+      <Topic title="If it's a long day" edition={{ year: GUIDE_YEAR, of: 'rules' }}>
         <FactCard facts={lateFacts(format)} />
       </Topic>
     </>

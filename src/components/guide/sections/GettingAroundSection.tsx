@@ -46,7 +46,7 @@ export function GettingAroundSection(): ReactNode {
           }
         />
       </Topic>
-      <Topic title="Where you can’t go">
+      <Topic title="Where you can't go">
         <FactCard picture={<BridgesPicture />} facts={CLOSED_FACTS} />
       </Topic>
       <Topic title="Crossing the course" edition={{ year: GUIDE_YEAR, of: 'map' }}>

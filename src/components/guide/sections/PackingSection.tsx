@@ -15,7 +15,7 @@ export function PackingSection(): ReactNode {
       <Topic title="What to bring">
         <ItemGrid {...TO_BRING} variant="tint" />
       </Topic>
-      <Topic title="What’s banned">
+      <Topic title="What's banned">
         <ItemGrid {...BANNED} variant="danger" />
       </Topic>
     </>
