@@ -2,7 +2,7 @@
 import { z } from 'zod'
 import { atlas } from '@/data/atlas'
 import { spotById } from '@/data/spots'
-import { readGoal } from '@/domain/goalText'
+import { readGoal } from '@/domain/form/goalText'
 import {
   FRESH_DATA,
   LIMITS,
@@ -11,7 +11,7 @@ import {
   type UserData,
   type Whereabouts,
 } from '@/domain/records'
-import { reviewSighting } from '@/domain/sightingReview'
+import { reviewSighting } from '@/domain/sightings/sightingReview'
 import { nextRaceYear, type Instant } from '@/domain/time'
 import { present } from '@/utils/lists'
 

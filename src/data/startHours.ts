@@ -1,4 +1,4 @@
-import type { StartHours } from '@/domain/customStart'
+import type { StartHours } from '@/domain/form/customStart'
 import { onRaceDay } from '@/domain/time'
 import { startScheduleFor } from './starts'
 

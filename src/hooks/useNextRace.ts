@@ -2,7 +2,7 @@ import { useMemo } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { atlas } from '@/data/atlas'
 import { entrantsOf, type Entrant } from '@/domain/entrants'
-import { raceCountdown, type RaceCountdown } from '@/domain/raceCountdown'
+import { raceCountdown, type RaceCountdown } from '@/domain/guide/raceCountdown'
 import { useClockStore } from '@/stores/clockStore'
 import { useData } from '@/stores/dataStore'
 

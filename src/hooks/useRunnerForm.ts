@@ -8,7 +8,7 @@ import {
   runnerFormSchema,
   type RunnerDetails,
   type RunnerEntries,
-} from '@/domain/runnerForm'
+} from '@/domain/form/runnerForm'
 import { nextRaceYear } from '@/domain/time'
 import { useClockStore } from '@/stores/clockStore'
 import { useFormat } from './useFormat'

@@ -12,9 +12,9 @@ import {
   reviewDraft,
   type Report,
   type SightingDraft,
-} from '@/domain/sightingDraft'
-import { nextPrompt, type Reply } from '@/domain/sightingPrompts'
-import { confirmationOf, refusalMessage, sightingLabel } from '@/domain/sightingWords'
+} from '@/domain/sightings/sightingDraft'
+import { nextPrompt, type Reply } from '@/domain/sightings/sightingPrompts'
+import { confirmationOf, refusalMessage, sightingLabel } from '@/domain/sightings/sightingWords'
 import { situationOf } from '@/domain/situation'
 import { confirmByTouch } from '@/services/haptics'
 import { newId } from '@/services/ids'

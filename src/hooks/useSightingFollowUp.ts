@@ -1,6 +1,6 @@
 import { create } from 'zustand'
 import type { Spot } from '@/domain/atlas'
-import type { SightingDraft } from '@/domain/sightingDraft'
+import type { SightingDraft } from '@/domain/sightings/sightingDraft'
 import type { Instant } from '@/domain/time'
 
 type Settle<Value> = (value: Value | null) => void

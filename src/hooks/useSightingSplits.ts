@@ -3,7 +3,7 @@ import { atlas } from '@/data/atlas'
 import { ofRunner } from '@/domain/forecast'
 import { byCourseOrder } from '@/domain/pace'
 import type { Sighting } from '@/domain/records'
-import { isSplit } from '@/domain/timingMarks'
+import { isSplit } from '@/domain/sightings/timingMarks'
 import { useData } from '@/stores/dataStore'
 
 /** A runner's official splits, in course order. */

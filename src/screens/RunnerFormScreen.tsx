@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react'
 import { RunnerForm } from '@/components/runnerForm/RunnerForm'
 import { hasRoomForRunner } from '@/domain/edits/runners'
-import { LIST_IS_FULL } from '@/domain/runnerForm'
+import { LIST_IS_FULL } from '@/domain/form/runnerForm'
 import { useRunners } from '@/hooks/usePlan'
 import { useAppNavigation, useParams } from '@/navigation/routes'
 import { DeadEnd, NotFound } from './DeadEnd'

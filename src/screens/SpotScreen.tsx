@@ -12,7 +12,7 @@ import {
 } from '@/components/spot'
 import { stationById } from '@/data/stations'
 import type { RunnerPlan } from '@/domain/plan'
-import { runnerNote } from '@/domain/runnerNote'
+import { runnerNote } from '@/domain/directions/runnerNote'
 import type { SpotPlan } from '@/domain/spotPlan'
 import { useFormat } from '@/hooks/useFormat'
 import { useOutside } from '@/hooks/useOutside'

@@ -4,7 +4,7 @@ import { Badge, Column, LineBadges, Row, Text } from '@/components/shared'
 import { rideLegs } from '@/data/rides'
 import type { PlannedStop } from '@/domain/dayPlan/itinerary'
 import { tripWords } from '@/domain/dayPlan/shareText'
-import { legsOf } from '@/domain/directions'
+import { legsOf } from '@/domain/directions/steps'
 import { formatMinutes } from '@/domain/format'
 import { useFormat } from '@/hooks/useFormat'
 

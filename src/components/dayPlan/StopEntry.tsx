@@ -6,7 +6,7 @@ import { space } from '@/constants/theme'
 import type { Chance } from '@/domain/dayPlan/day'
 import type { PlannedStop } from '@/domain/dayPlan/itinerary'
 import { sidesAt } from '@/domain/dayPlan/words'
-import { standingPlace } from '@/domain/sideWords'
+import { standingPlace } from '@/domain/directions/sideWords'
 import { useFormat } from '@/hooks/useFormat'
 import { RunnerAvatar } from './RunnerAvatar'
 

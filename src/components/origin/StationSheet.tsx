@@ -15,7 +15,7 @@ import {
 import { stations } from '@/data/stations'
 import type { Station } from '@/domain/atlas'
 import { needsFerry } from '@/domain/origin'
-import { searchStations } from '@/domain/stationSearch'
+import { searchStations } from '@/domain/stations/stationSearch'
 import { useOriginActions } from '@/hooks/useOriginActions'
 import { StationRow } from './StationRow'
 import { FERRY_ADVICE, FERRY_STATIONS, HUBS } from './suggestions'

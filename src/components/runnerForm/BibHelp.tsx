@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { BibDrawing } from '@/components/guide/BibDrawing'
 import { Sheet, TextLink } from '@/components/shared'
-import { readBib } from '@/domain/fieldText'
+import { readBib } from '@/domain/form/fieldText'
 import type { RunnerControl } from '@/hooks/useRunnerForm'
 
 /** Opens a labeled bib over the form, drawn with what has been entered so far. */

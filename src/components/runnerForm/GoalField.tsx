@@ -14,9 +14,9 @@ import {
 import { space } from '@/constants/theme'
 import { typeScale } from '@/constants/typeScale'
 import { formatDuration } from '@/domain/format'
-import { readGoal } from '@/domain/goalText'
+import { readGoal } from '@/domain/form/goalText'
 import { LIMITS } from '@/domain/records'
-import { COMMON_GOALS, roughGoal, steppedGoal } from '@/domain/runnerForm'
+import { COMMON_GOALS, roughGoal, steppedGoal } from '@/domain/form/runnerForm'
 import type { RunnerControl } from '@/hooks/useRunnerForm'
 import { GoalPreview } from './GoalPreview'
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, type RefCallback, type RefObject } from 'react'
 import type { FieldErrors } from 'react-hook-form'
 import { Keyboard, type ScrollView, type View } from 'react-native'
-import type { RunnerEntries } from '@/domain/runnerForm'
+import type { RunnerEntries } from '@/domain/form/runnerForm'
 
 /** From the top, each named for its first field. The custom start is in the wave's section. */
 const SECTIONS = ['name', 'waveId', 'goal', 'bib', 'lookFor'] as const

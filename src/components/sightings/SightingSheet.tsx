@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import type { RunnerPlan } from '@/domain/plan'
-import { BLANK_SPLIT } from '@/domain/splitEntry'
+import { BLANK_SPLIT } from '@/domain/sightings/splitEntry'
 import { useSightingFollowUp } from '@/hooks/useSightingFollowUp'
 import { EntrySheet } from './EntrySheet'
 import { FollowUpSheet } from './FollowUpSheet'

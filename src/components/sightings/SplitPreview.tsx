@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Notice } from '@/components/shared'
 import { paceBetween, type Checkpoint } from '@/domain/pace'
-import { elapsedInWords } from '@/domain/sightingWords'
+import { elapsedInWords } from '@/domain/sightings/sightingWords'
 import type { Instant } from '@/domain/time'
 import { useFormat } from '@/hooks/useFormat'
 

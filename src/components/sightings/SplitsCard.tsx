@@ -4,8 +4,8 @@ import { Column, GroupedCard, ListRow, SectionLabel, Text } from '@/components/s
 import { atlas } from '@/data/atlas'
 import type { RunnerPlan } from '@/domain/plan'
 import type { Sighting } from '@/domain/records'
-import { elapsedInWords } from '@/domain/sightingWords'
-import { sightingPlaceName } from '@/domain/timingMarks'
+import { elapsedInWords } from '@/domain/sightings/sightingWords'
+import { sightingPlaceName } from '@/domain/sightings/timingMarks'
 import { useFormat } from '@/hooks/useFormat'
 import { useSightingSplits } from '@/hooks/useSightingSplits'
 

@@ -4,7 +4,7 @@ import { GroupedCard, SectionLabel, Text } from '@/components/shared'
 import { space } from '@/constants/theme'
 import type { Spot } from '@/domain/atlas'
 import type { BibColor } from '@/domain/records'
-import { tipsFor } from '@/domain/sideWords'
+import { tipsFor } from '@/domain/directions/sideWords'
 
 export function Tips({ spot, bibColor }: { spot: Spot; bibColor: BibColor | null }): ReactNode {
   return (

@@ -8,7 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Divider, Icon, LineBadge, ListRow } from '@/components/shared'
-import type { Step } from '@/domain/directions'
+import type { Step } from '@/domain/directions/steps'
 
 const ICONS: Record<Exclude<Step['kind'], 'ride'>, LucideIcon> = {
   walk: Footprints,

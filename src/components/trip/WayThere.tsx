@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react'
 import { atlas } from '@/data/atlas'
 import { rideLegs } from '@/data/rides'
-import { stepsOf } from '@/domain/directions'
+import { stepsOf } from '@/domain/directions/steps'
 import type { Move } from '@/domain/journey'
 import type { BibColor } from '@/domain/records'
 import { useFormat } from '@/hooks/useFormat'

@@ -1,6 +1,6 @@
 import { WALK_OFF_MINUTES } from '@/domain/forecast'
 import type { Format } from '@/domain/format'
-import { hourText } from '@/domain/hourText'
+import { hourText } from '@/domain/guide/hourText'
 import { METERS_PER_MILE } from '@/domain/pace'
 import { MINUTE, onRaceDay } from '@/domain/time'
 import { GUIDE_YEAR } from './sections'

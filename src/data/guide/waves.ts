@@ -1,4 +1,4 @@
-import type { FinishSpans } from '@/domain/waveCrowds'
+import type { FinishSpans } from '@/domain/guide/waveCrowds'
 import type { Fact } from './types'
 
 /** The finish times, in hours, that stand for a wave's crowd and for its middle. */

@@ -1,5 +1,5 @@
 // An alert must be enough on its own, on a lock screen.
-import { firstTrain, legsOf } from '../directions'
+import { firstTrain, legsOf } from '../directions/steps'
 import type { Atlas, RideLeg } from '../atlas'
 import { finishRange, meetingRange } from '../forecast'
 import { formatCount, formatList, formatMinutes, type Format } from '../format'

@@ -3,7 +3,7 @@ import { sliceCourse } from '../course'
 import { movedBy, type LatLng } from '../geo'
 import { RACE_METERS } from '../pace'
 import type { BibColor } from '../records'
-import { whereToLook } from '../sideWords'
+import { whereToLook } from '../directions/sideWords'
 import { arrowsAlong } from './arrows'
 import { curbsAt, type Curb } from './curbs'
 import {

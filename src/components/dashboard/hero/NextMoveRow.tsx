@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { Icon, LineBadge, Row, Text, Touchable, Well } from '@/components/shared'
 import { rideLegs } from '@/data/rides'
 import type { Spot } from '@/domain/atlas'
-import { legsOf } from '@/domain/directions'
+import { legsOf } from '@/domain/directions/steps'
 import type { NextMove } from '@/domain/hero'
 import { useFormat } from '@/hooks/useFormat'
 
