@@ -43,7 +43,7 @@ function hasLeftThePlan({ spots }: RunnerPlan, plans: readonly RunnerPlan[]): bo
   return (
     own.length > 0 &&
     own.every((stop) => isOver(stop) || stop.presence) &&
-    plans.some((plan) => plan.spots.some(isAhead))
+    plans.some((plan) => plan.spots !== spots && plan.spots.some(isAhead))
   )
 }
 
