@@ -2,7 +2,7 @@ import type { Atlas } from '@/domain/atlas'
 import { unpackPath } from '@/utils/polyline'
 import { courseFor } from './course'
 import lands from './generated/lands.json'
-import { rideTime } from './rides'
+import { rideLegs, rideTime } from './rides'
 import { spots } from './spots'
 import { wavesFor } from './starts'
 import { stationById, stations } from './stations'
@@ -16,6 +16,7 @@ export const atlas: Atlas = {
   windowModel,
   station: stationById,
   rideTime,
+  rideLegs,
   waves: wavesFor,
   course: courseFor,
 }

@@ -112,6 +112,7 @@ export interface Atlas {
   windowModel: WindowModel
   station: (id: string) => Station | undefined
   rideTime: (fromStationId: string, toStationId: string) => RideTime | undefined
+  rideLegs: (fromStationId: string, toStationId: string) => readonly RideLeg[]
   waves: (raceYear: number) => readonly Wave[]
   course: (raceYear: number) => CoursePath
 }

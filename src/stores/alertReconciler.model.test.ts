@@ -2,7 +2,6 @@
 import * as fc from 'fast-check'
 import { afterAll, expect, it, vi } from 'vitest'
 import { atlas } from '@/data/atlas'
-import { rideLegs } from '@/data/rides'
 import { NEW_TRIP_GAP } from '@/domain/alerts/ledger'
 import { withoutRunner, withRunner } from '@/domain/edits/runners'
 import { withSightings } from '@/domain/edits/sightings'
@@ -12,7 +11,6 @@ import { MINUTE, SECOND } from '@/domain/time'
 import { AlertPhone } from '../../test/support/alertPhone'
 import { aRunner, at, planOf, someData } from '../../test/support/raceDay'
 
-const world = { ...atlas, rideLegs }
 const runnerId = fc.constantFrom('maya', 'ben', 'cy')
 const spotId = fc.constantFrom(...atlas.spots.map(({ id }) => id))
 const move = (name, members = {}) => fc.record({ move: fc.constant(name), ...members })
@@ -130,7 +128,7 @@ it('ends with the wanted alerts pending, and fires none twice, in 1,000 sequence
     fc.infiniteStream(fc.noBias(fc.nat(6))),
     async (moves, delays, dice) => {
       vi.setSystemTime(at('8:45'))
-      const phone = new WatchedPhone(world, someData())
+      const phone = new WatchedPhone(atlas, someData())
       phone.notifier.delay = () => delays.next().value
       phone.notifier.fails = () => dice.next().value === 6
       await phone.start()

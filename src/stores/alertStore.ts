@@ -1,6 +1,5 @@
 import { create } from 'zustand'
 import { atlas } from '@/data/atlas'
-import { rideLegs } from '@/data/rides'
 import { hasFired, withEntry } from '@/domain/alerts/ledger'
 import type { RunnerAlert } from '@/domain/alerts/types'
 import { NOBODY, testAlert, wantedAlerts, type WantedAlerts } from '@/domain/alerts/wanted'
@@ -12,10 +11,8 @@ import { isRehearsing, useClockStore } from './clockStore'
 import { currentData, edit, keeper } from './dataStore'
 import { useDeviceStore } from './deviceStore'
 
-const world = { ...atlas, rideLegs }
-
 const wanted = (data: UserData, now: Instant): WantedAlerts =>
-  wantedAlerts(world, data, now, useDeviceStore.getState())
+  wantedAlerts(atlas, data, now, useDeviceStore.getState())
 
 /** The real alerts. They follow the saved data and the real clock, in a rehearsal too. */
 export const reconciler = new AlertReconciler(notifier, keeper, wanted)

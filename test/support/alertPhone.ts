@@ -1,7 +1,7 @@
 // A phone with the app's data and reconciler on it, whose storage and scheduler outlast a restart.
 import { vi } from 'vitest'
 import { wantedAlerts } from '@/domain/alerts/wanted'
-import type { AlertAtlas } from '@/domain/alerts/words'
+import type { Atlas } from '@/domain/atlas'
 import type { UserData } from '@/domain/records'
 import type { LocationStatus } from '@/domain/situation'
 import { toStoredText } from '@/domain/storedData'
@@ -18,7 +18,7 @@ export class AlertPhone {
   reconciler: AlertReconciler
 
   constructor(
-    private readonly world: AlertAtlas,
+    private readonly world: Atlas,
     data: UserData,
   ) {
     this.stored = toStoredText(data)

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Badge, Column, LineBadges, Row, Text } from '@/components/shared'
-import { rideLegs } from '@/data/rides'
+import { atlas } from '@/data/atlas'
 import type { PlannedStop } from '@/domain/dayPlan/itinerary'
 import { tripWords } from '@/domain/dayPlan/shareText'
 import { legsOf } from '@/domain/directions/steps'
@@ -29,7 +29,7 @@ export function RideEntry({ stop, isFirst }: { stop: PlannedStop; isFirst: boole
     )
   }
   const time = format.clock(journey.leaveBy)
-  const trains = legsOf(stop, rideLegs)
+  const trains = legsOf(atlas, stop)
   return (
     <>
       <Column accessible>

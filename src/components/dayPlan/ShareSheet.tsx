@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
 import { GroupedCard, ListRow, Sheet } from '@/components/shared'
-import { rideLegs } from '@/data/rides'
+import { atlas } from '@/data/atlas'
 import type { Itinerary } from '@/domain/dayPlan/itinerary'
 import { familyText, runnerTexts } from '@/domain/dayPlan/shareText'
 import { legsOf } from '@/domain/directions/steps'
@@ -23,7 +23,7 @@ export function ShareSheet({ plan, onClose }: { plan: Itinerary; onClose: () => 
           icon={Users}
           title="Family and friends"
           subtitle="Every stop, time and train"
-          onPress={() => send(familyText(plan, (stop) => legsOf(stop, rideLegs), format))}
+          onPress={() => send(familyText(plan, (stop) => legsOf(atlas, stop), format))}
         />
         {runnerTexts(plan, format).map(({ runner, text }) => (
           <ListRow

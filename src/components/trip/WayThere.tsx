@@ -1,13 +1,10 @@
 import { useMemo, type ReactNode } from 'react'
 import { atlas } from '@/data/atlas'
-import { rideLegs } from '@/data/rides'
 import { stepsOf } from '@/domain/directions/steps'
 import type { Move } from '@/domain/journey'
 import type { BibColor } from '@/domain/records'
 import { useFormat } from '@/hooks/useFormat'
 import { StepList } from './StepList'
-
-const subway = { ...atlas, rideLegs }
 
 interface WayThereProps {
   move: Move
@@ -17,6 +14,6 @@ interface WayThereProps {
 /** The steps from a move's origin to the curb. Its parent gives the card. */
 export function WayThere({ move, bibColor }: WayThereProps): ReactNode {
   const format = useFormat()
-  const steps = useMemo(() => stepsOf(subway, move, bibColor, format), [move, bibColor, format])
+  const steps = useMemo(() => stepsOf(atlas, move, bibColor, format), [move, bibColor, format])
   return <StepList steps={steps} />
 }

@@ -1,7 +1,6 @@
 import * as fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { atlas } from '@/data/atlas'
-import { rideLegs } from '@/data/rides'
 import {
   aRunner,
   aSighting,
@@ -21,7 +20,7 @@ const ben = aRunner({ id: 'ben', name: 'Ben', waveId: '3' })
 const stopsOf = (runnerId, ...spotIds) => spotIds.map((spotId) => ({ runnerId, spotId }))
 
 const alertsOf = (kind, data, now, locationStatus = 'on') =>
-  wantedAlerts({ ...atlas, rideLegs }, data, now, { locationStatus, hour12: false }).alerts.filter(
+  wantedAlerts(atlas, data, now, { locationStatus, hour12: false }).alerts.filter(
     (alert) => alert.kind === kind,
   )
 const leaves = (data, clock = '8:00') => alertsOf('leave', data, at(clock))

@@ -1,4 +1,5 @@
 // The one function that says which alerts the spectator should get.
+import type { Atlas } from '../atlas'
 import { finishRange } from '../forecast'
 import { makeFormat, type Format } from '../format'
 import { planRunner, type RunnerPlan } from '../plan'
@@ -7,7 +8,7 @@ import { situationOf, type LocationStatus, type Situation } from '../situation'
 import { floorMinute, roundMinute, type Instant } from '../time'
 import { departuresOf, type Departure } from './departures'
 import type { RunnerAlert } from './types'
-import { finishWords, leaveWords, type AlertAtlas } from './words'
+import { finishWords, leaveWords } from './words'
 
 export interface Device {
   locationStatus: LocationStatus
@@ -35,7 +36,7 @@ export function testAlert(now: Instant): RunnerAlert {
   }
 }
 
-function leaveAlert(atlas: AlertAtlas, departure: Departure, format: Format): RunnerAlert {
+function leaveAlert(atlas: Atlas, departure: Departure, format: Format): RunnerAlert {
   const { runner, spot, journey, fireAt } = departure
   return {
     id: `${runner.id}:leave:${spot.id}`,
@@ -59,7 +60,7 @@ function finishAlerts(plan: RunnerPlan, format: Format): RunnerAlert[] {
 
 /** With no position today and no station picked, an alert from the last position beats none. */
 function bestSituation(
-  atlas: AlertAtlas,
+  atlas: Atlas,
   data: UserData,
   now: Instant,
   status: LocationStatus,
@@ -70,7 +71,7 @@ function bestSituation(
 }
 
 export function wantedAlerts(
-  atlas: AlertAtlas,
+  atlas: Atlas,
   data: UserData,
   now: Instant,
   { locationStatus, hour12 }: Device,

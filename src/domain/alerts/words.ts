@@ -1,6 +1,6 @@
 // An alert must be enough on its own, on a lock screen.
 import { firstTrain, legsOf } from '../directions/steps'
-import type { Atlas, RideLeg } from '../atlas'
+import type { Atlas } from '../atlas'
 import { finishRange, meetingRange } from '../forecast'
 import { formatCount, formatList, formatMinutes, type Format } from '../format'
 import type { Move } from '../journey'
@@ -8,10 +8,6 @@ import type { RunnerPlan } from '../plan'
 import type { Runner } from '../records'
 import type { Departure } from './departures'
 import type { AlertWords } from './types'
-
-export interface AlertAtlas extends Atlas {
-  rideLegs: (fromStationId: string, toStationId: string) => readonly RideLeg[]
-}
 
 const MOST_NAMES = 3
 
@@ -23,17 +19,17 @@ export function someNames(runners: readonly Pick<Runner, 'name'>[]): string {
   return formatList([...named, formatCount(names.length - named.length, 'other')])
 }
 
-function firstStep(atlas: AlertAtlas, move: Move): string {
+function firstStep(atlas: Atlas, move: Move): string {
   const { origin, trip } = move.journey
   if (trip.kind === 'none') return "You're already close by."
-  const [leg] = legsOf(move, atlas.rideLegs)
+  const [leg] = legsOf(atlas, move)
   const boarding = leg && atlas.station(leg.fromStationId)
   return boarding
-    ? `Take the ${firstTrain(move, atlas.rideLegs)} at ${boarding.name}.`
+    ? `Take the ${firstTrain(atlas, move)} at ${boarding.name}.`
     : `Walk from ${origin.name}, about ${formatMinutes(Math.ceil(trip.minutes))}.`
 }
 
-export function leaveWords(atlas: AlertAtlas, departure: Departure, format: Format): AlertWords {
+export function leaveWords(atlas: Atlas, departure: Departure, format: Format): AlertWords {
   const { runner, spot, passing, journey, alsoSees, misses } = departure
   const opening =
     misses.length > 0

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { rideLegs } from '@/data/rides'
+import { atlas } from '@/data/atlas'
 import { sampleData } from '../../../dev/sampleData'
 import { bestPlanOf, twoRunners } from '../../../test/support/dayPlans'
 import { aRunner, aSighting, at, format, JANUARY, planOf } from '../../../test/support/raceDay'
@@ -96,7 +96,7 @@ describe('shared text', () => {
   )
 
   it('gives the family every stop, time and train', () => {
-    expect(familyText(plan, (stop) => legsOf(stop, rideLegs), format)).toMatchInlineSnapshot(`
+    expect(familyText(plan, (stop) => legsOf(atlas, stop), format)).toMatchInlineSnapshot(`
       "Our marathon plan for Sunday, November 7
 
       1. Bay Ridge (Km 5.8)

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest'
 import { atlas } from '@/data/atlas'
-import { rideLegs } from '@/data/rides'
 import { spotById } from '@/data/spots'
 import { aRunner, at, format } from '../../../test/support/raceDay'
 import { firstTrain, legsOf, stepsFromStation, stepsOf } from './steps'
@@ -18,7 +17,7 @@ function moveOf(place, spotId, bibColor = null) {
   const trip = tripTo(atlas, origin, spot, aRunner({ bibColor }), settings)
   return { spot, passing, journey: journeyFor(origin, trip, passing, settings) }
 }
-const stepsFor = (move, bibColor = null) => stepsOf({ ...atlas, rideLegs }, move, bibColor, format)
+const stepsFor = (move, bibColor = null) => stepsOf(atlas, move, bibColor, format)
 const words = (place, spotId, bibColor) =>
   stepsFor(moveOf(place, spotId, bibColor), bibColor).map((step) => `${step.title}: ${step.detail}`)
 
@@ -59,7 +58,7 @@ describe('by subway', () => {
       for (const spot of atlas.spots) {
         const move = moveOf(place, spot.id)
         const steps = stepsFor(move)
-        const legs = legsOf(move, rideLegs)
+        const legs = legsOf(atlas, move)
         expect(steps.map(({ kind }) => kind).join(' ')).toMatch(
           /^(((enter|walk) ride (change (walk )?ride )*)?exit )?(walk )?(screening )?stand$/,
         )
@@ -112,8 +111,6 @@ describe('without a train', () => {
 })
 
 it('puts the first train in a phrase', () => {
-  expect(firstTrain(moveOf(station('635'), 'williamsburg'), rideLegs)).toBe(
-    'L train toward Brooklyn',
-  )
-  expect(firstTrain(moveOf(atSpot('east-harlem'), 'harlem'), rideLegs)).toBeNull()
+  expect(firstTrain(atlas, moveOf(station('635'), 'williamsburg'))).toBe('L train toward Brooklyn')
+  expect(firstTrain(atlas, moveOf(atSpot('east-harlem'), 'harlem'))).toBeNull()
 })

@@ -16,13 +16,13 @@ export type Step = Instruction &
     | { kind: 'ride'; routes: readonly string[] }
   )
 
-type RideLegs = (fromStationId: string, toStationId: string) => readonly RideLeg[]
-type Subway = Pick<Atlas, 'station' | 'course'> & { rideLegs: RideLegs }
 type WalkStep = (walk: Walk) => Step
 
 /** The trains of a move. A walk has none. */
-export function legsOf({ spot, journey }: Move, rideLegs: RideLegs): readonly RideLeg[] {
-  return journey.trip.kind === 'subway' ? rideLegs(journey.origin.station.id, spot.stationId) : []
+export function legsOf(atlas: Atlas, { spot, journey }: Move): readonly RideLeg[] {
+  return journey.trip.kind === 'subway'
+    ? atlas.rideLegs(journey.origin.station.id, spot.stationId)
+    : []
 }
 
 /** "Uptown 6 train" or "N or R train toward Manhattan". */
@@ -32,8 +32,8 @@ function trainName({ routes, heading }: RideLeg): string {
 }
 
 /** Reads after "Take the". Null when the move needs no train. */
-export function firstTrain(move: Move, rideLegs: RideLegs): string | null {
-  const [leg] = legsOf(move, rideLegs)
+export function firstTrain(atlas: Atlas, move: Move): string | null {
+  const [leg] = legsOf(atlas, move)
   return leg ? trainName(leg) : null
 }
 
@@ -109,18 +109,18 @@ export function stepsFromStation(
 
 /** Every step from a move's origin to the curb. */
 export function stepsOf(
-  subway: Subway,
+  atlas: Atlas,
   move: Move,
   bibColor: BibColor | null,
   format: Format,
 ): Step[] {
   const { spot, passing } = move
   const { origin, trip } = move.journey
-  const course = subway.course(nextRaceYear(passing.earliest))
+  const course = atlas.course(nextRaceYear(passing.earliest))
   const walk: WalkStep = (way) => ({ kind: 'walk', ...walkWords(way, course, format) })
-  const stationOf = (id: string): Station => present(subway.station(id), `station ${id}`)
+  const stationOf = (id: string): Station => present(atlas.station(id), `station ${id}`)
   const goal = stationOf(spot.stationId)
-  const legs = legsOf(move, subway.rideLegs)
+  const legs = legsOf(atlas, move)
 
   const isInStation = origin.place.kind === 'station' && origin.station.complexId === goal.complexId
   if (isInStation) return stepsFromStation(goal, spot, bibColor, origin.station)

@@ -1,7 +1,7 @@
 import Footprints from 'lucide-react-native/icons/footprints'
 import type { ReactNode } from 'react'
 import { Icon, LineBadge, Row, Text, Touchable, Well } from '@/components/shared'
-import { rideLegs } from '@/data/rides'
+import { atlas } from '@/data/atlas'
 import type { Spot } from '@/domain/atlas'
 import { legsOf } from '@/domain/directions/steps'
 import type { NextMove } from '@/domain/hero'
@@ -16,7 +16,7 @@ export function NextMoveRow({
   onOpen: (spot: Spot) => void
 }): ReactNode {
   const { time } = useFormat().clockParts(move.journey.leaveBy)
-  const line = legsOf(move, rideLegs)[0]?.routes[0]
+  const line = legsOf(atlas, move)[0]?.routes[0]
   return (
     <Touchable onPress={() => onOpen(move.spot)}>
       <Well gap="xs">

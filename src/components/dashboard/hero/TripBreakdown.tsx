@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Column, LineBadge, Row, Text, TextLink } from '@/components/shared'
 import { radius, space, type Colors } from '@/constants/theme'
-import { rideLegs } from '@/data/rides'
+import { atlas } from '@/data/atlas'
 import { breakdownOf, type TripPartKind } from '@/domain/breakdown'
 import { legsOf } from '@/domain/directions/steps'
 import { formatMinutes } from '@/domain/format'
@@ -34,7 +34,7 @@ export function TripBreakdown({ move, startInFull }: TripBreakdownProps): ReactN
   const { clockParts } = useFormat()
   const [inFull, setInFull] = useState(startInFull)
   const parts = breakdownOf(move).map((part) => ({ ...part, ...PARTS[part.kind] }))
-  const lines = legsOf(move, rideLegs).flatMap(({ routes }) => routes.slice(0, 1))
+  const lines = legsOf(atlas, move).flatMap(({ routes }) => routes.slice(0, 1))
   const { leaveBy } = move.journey
   const opens = roundMinute(move.passing.earliest)
   const total = formatMinutes(minutesUntil(opens, leaveBy))
