@@ -56,7 +56,7 @@ test('a whole race day, from the start to the reunion', async ({ page, context }
 
     await waitUntil('10:19')
     await button(/^I saw them pass here/).dblclick({ delay: 60 })
-    await expect(page.getByText(/^Real pace 9:2\d \/mi · finish/)).toBeVisible()
+    await expect(page.getByText(/^Real pace 9:2\d\/mi · finish/)).toBeVisible()
     await expectHero(/^Leave by .* from Bay Ridge for Long Island City/)
     await expect(button('Details')).toBeVisible()
     await expect(button(/^I saw them pass here/)).toHaveCount(1)
