@@ -4,10 +4,11 @@ import {
 } from '@react-navigation/bottom-tabs'
 import { BlurView } from 'expo-blur'
 import { useContext, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
 import { FLOATING_SHADOW, radius, space } from '@/constants/theme'
 import { useBottomBarLayout } from '@/hooks/useBottomBars'
 import { themedStyles } from '@/hooks/useColors'
+import { useTextRoom } from '@/hooks/useTextRoom'
 import { TabButtons } from './TabButtons'
 
 /** Under this width, at normal text size, an icon no longer fits beside its label. */
@@ -16,10 +17,9 @@ const SIDE_BY_SIDE_WIDTH = 350
 /** The dark glass pill that floats over a phone's screens. */
 export function PillTabBar(props: BottomTabBarProps): ReactNode {
   const styles = useStyles()
-  const { width, fontScale } = useWindowDimensions()
   const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext)
   const reportBottomBar = useBottomBarLayout()
-  const isRoomy = width / fontScale >= SIDE_BY_SIDE_WIDTH
+  const isRoomy = useTextRoom() >= SIDE_BY_SIDE_WIDTH
 
   function handleLayout(event: LayoutChangeEvent): void {
     setTabBarHeight?.(event.nativeEvent.layout.height)

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { Column, Icon, IconTile, Row, Text, TextLink, Touchable } from '@/components/shared'
 import { MAX_CONTENT_WIDTH, radius, space } from '@/constants/theme'
+import { scaleLimits } from '@/constants/typeScale'
 import type { RunnerAlert } from '@/domain/alerts/types'
 import { NOBODY } from '@/domain/alerts/wanted'
 import { someNames } from '@/domain/alerts/words'
@@ -10,7 +11,11 @@ import { useAlertBanners } from '@/hooks/useAlerts'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { themedStyles } from '@/hooks/useColors'
 import { useRunners } from '@/hooks/usePlan'
+import { useIsCramped } from '@/hooks/useTextRoom'
 import { ALERT_ICONS } from './icons'
+
+// The banner does not scroll away, so it must leave room for the screen at any text size.
+const BOUNDED = { maxFontSizeMultiplier: scaleLimits.title }
 
 /** "2 more for Ben and Ana". */
 function useMoreWords(waiting: readonly RunnerAlert[]): string {
@@ -22,6 +27,7 @@ function useMoreWords(waiting: readonly RunnerAlert[]): string {
 /** Stands above every screen with the alerts that the system did not show, one at a time. */
 export function AlertBanner({ onOpen }: { onOpen: (runnerId: string) => void }): ReactNode {
   const styles = useStyles()
+  const isCramped = useIsCramped()
   const { banners, dismiss } = useAlertBanners()
   // A finish can wait, and a train cannot.
   const alert = banners.find(({ leaveBy }) => leaveBy) ?? banners[0]
@@ -34,7 +40,7 @@ export function AlertBanner({ onOpen }: { onOpen: (runnerId: string) => void }):
     if (alert.runnerId !== NOBODY) onOpen(alert.runnerId)
   }
   return (
-    <View role="alert" style={styles.region}>
+    <View role="alert" style={[styles.region, isCramped && styles.short]}>
       <ScrollView
         style={styles.card}
         alwaysBounceVertical={false}
@@ -47,12 +53,12 @@ export function AlertBanner({ onOpen }: { onOpen: (runnerId: string) => void }):
             onPress={open}
           >
             <Row gap="sm">
-              <IconTile icon={ALERT_ICONS[alert.kind]} variant="accent" size={28} />
-              <Text variant="strong" tone="onGlass" style={styles.title}>
+              {!isCramped && <IconTile icon={ALERT_ICONS[alert.kind]} variant="accent" size={28} />}
+              <Text variant="strong" tone="onGlass" style={styles.title} {...BOUNDED}>
                 {alert.title}
               </Text>
             </Row>
-            <Text variant="caption" tone="onGlass">
+            <Text variant="caption" tone="onGlass" {...BOUNDED}>
               {alert.body}
             </Text>
           </Touchable>
@@ -65,9 +71,9 @@ export function AlertBanner({ onOpen }: { onOpen: (runnerId: string) => void }):
           </Touchable>
         </Row>
         {!!more && (
-          <Row gap="md" style={styles.more}>
-            <Column grow>
-              <Text variant="control" tone="onGlass">
+          <Row wrap style={styles.more}>
+            <Column style={styles.moreWords}>
+              <Text variant="control" tone="onGlass" {...BOUNDED}>
                 {more}
               </Text>
             </Column>
@@ -91,6 +97,8 @@ const useStyles = themedStyles((colors) => {
       paddingHorizontal: space.lg,
       paddingTop: space.sm,
     },
+    // Very large text makes the header, the footer and the rehearsal's bar taller too.
+    short: { maxHeight: '25%' },
     card: {
       flexGrow: 0,
       borderRadius: radius.lg,
@@ -108,6 +116,7 @@ const useStyles = themedStyles((colors) => {
       alignItems: 'center',
       justifyContent: 'center',
     },
-    more: { paddingHorizontal: space.md, backgroundColor: colors.scrim },
+    more: { columnGap: space.md, paddingHorizontal: space.md, backgroundColor: colors.scrim },
+    moreWords: { flexGrow: 1, flexBasis: '55%', paddingVertical: space.xs },
   }
 })

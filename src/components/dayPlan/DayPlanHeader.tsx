@@ -5,6 +5,9 @@ import { formatDate } from '@/domain/format'
 import { onRaceDay } from '@/domain/time'
 import { useIsAwayFromNewYork } from '@/hooks/useFormat'
 import { useNextRace } from '@/hooks/useNextRace'
+import { useIsCramped } from '@/hooks/useTextRoom'
+
+const ZONE = 'New\u00A0York\u00A0time'
 
 interface DayPlanHeaderProps {
   onBack: () => void
@@ -13,10 +16,12 @@ interface DayPlanHeaderProps {
 
 export function DayPlanHeader({ onBack, onShare }: DayPlanHeaderProps): ReactNode {
   const date = formatDate(onRaceDay(useNextRace().raceYear, { hour: 12, minute: 0 }))
+  // The header has two lines for this, and of the two facts the zone matters more.
+  const dateAndZone = useIsCramped() ? ZONE : `${date} · ${ZONE}`
   return (
     <ScreenHeader
       title="Plan my day"
-      subtitle={useIsAwayFromNewYork() ? `${date} · New York time` : date}
+      subtitle={useIsAwayFromNewYork() ? dateAndZone : date}
       onBack={onBack}
       actions={onShare && <IconButton icon={Share} label="Share the plan" onPress={onShare} />}
     />

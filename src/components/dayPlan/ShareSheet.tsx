@@ -7,11 +7,13 @@ import { familyText, runnerTexts } from '@/domain/dayPlan/shareText'
 import { legsOf } from '@/domain/directions/steps'
 import { useFormat } from '@/hooks/useFormat'
 import { useOutside } from '@/hooks/useOutside'
+import { useIsCramped } from '@/hooks/useTextRoom'
 import { RunnerAvatar } from './RunnerAvatar'
 
 export function ShareSheet({ plan, onClose }: { plan: Itinerary; onClose: () => void }): ReactNode {
   const format = useFormat()
   const { share } = useOutside()
+  const isCramped = useIsCramped()
   const send = (text: string): void => {
     share(text)
     onClose()
@@ -20,7 +22,7 @@ export function ShareSheet({ plan, onClose }: { plan: Itinerary; onClose: () => 
     <Sheet open title="Share the plan" onClose={onClose}>
       <GroupedCard>
         <ListRow
-          icon={Users}
+          icon={isCramped ? undefined : Users}
           title="Family and friends"
           subtitle="Every stop, time and train"
           onPress={() => send(familyText(plan, (stop) => legsOf(atlas, stop), format))}

@@ -2,6 +2,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Avatar, ListRow, Text, TextLink, Well } from '@/components/shared'
 import type { Entrant } from '@/domain/entrants'
+import { useIsCramped } from '@/hooks/useTextRoom'
 
 const SHOWN_AT_FIRST = 3
 
@@ -14,6 +15,7 @@ interface EntrantListProps {
 /** What a topic means for each of the user's runners. A long list starts folded. */
 export function EntrantList({ title, entrants, rowOf }: EntrantListProps): ReactNode {
   const [expanded, setExpanded] = useState(false)
+  const isCramped = useIsCramped()
   if (entrants.length === 0) return null
   const toggle = expanded ? 'Show fewer' : `Show all ${entrants.length}`
   return (
@@ -24,7 +26,9 @@ export function EntrantList({ title, entrants, rowOf }: EntrantListProps): React
           key={entrant.runner.id}
           accessible
           title={entrant.runner.name}
-          leading={<Avatar name={entrant.runner.name} index={entrant.index} size={28} />}
+          leading={
+            !isCramped && <Avatar name={entrant.runner.name} index={entrant.index} size={28} />
+          }
           {...rowOf(entrant)}
         />
       ))}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { Card, Column, CountdownRing, Row, Text } from '@/components/shared'
 import { formatCount, formatDate } from '@/domain/format'
 import { hourText } from '@/domain/guide/hourText'
@@ -6,6 +7,7 @@ import type { RaceCountdown } from '@/domain/guide/raceCountdown'
 import { onRaceDay } from '@/domain/time'
 import { useFormat, useIsAwayFromNewYork } from '@/hooks/useFormat'
 import { useNextRace } from '@/hooks/useNextRace'
+import { useIsCramped } from '@/hooks/useTextRoom'
 
 const CLOCKS_GO_BACK = { hour: 2, minute: 0 }
 
@@ -19,6 +21,7 @@ export function NextRaceCard(): ReactNode {
   const { raceYear, days, fraction, clockChange } = useNextRace()
   const isAway = useIsAwayFromNewYork()
   const format = useFormat()
+  const isCramped = useIsCramped()
   const raceMorning = onRaceDay(raceYear, CLOCKS_GO_BACK)
   const ring =
     days === 0
@@ -30,9 +33,9 @@ export function NextRaceCard(): ReactNode {
         }
   return (
     <Card>
-      <Row gap="lg">
+      <Row wrap gap="lg">
         <CountdownRing fraction={fraction} {...ring} />
-        <Column grow accessible>
+        <Column grow={!isCramped} accessible style={isCramped && styles.underRing}>
           <Text variant="label" tone="accent">
             {['Today', 'Tomorrow'][days] ?? 'Next race'} · {raceYear}
           </Text>
@@ -50,3 +53,5 @@ export function NextRaceCard(): ReactNode {
     </Card>
   )
 }
+
+const styles = StyleSheet.create({ underRing: { width: '100%' } })

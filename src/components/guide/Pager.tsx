@@ -14,6 +14,7 @@ import {
   Text,
   Touchable,
 } from '@/components/shared'
+import { useIsCramped } from '@/hooks/useTextRoom'
 import { present } from '@/utils/lists'
 
 interface PagerProps {
@@ -27,11 +28,14 @@ interface PagerProps {
 /** Steps through a list with two arrows, or opens all of it in a sheet. */
 export function Pager({ noun, pages, place, onChange }: PagerProps): ReactNode {
   const [open, setOpen] = useState(false)
+  const hasArrows = !useIsCramped()
   const shown = present(pages[place], noun)
   const step = (by: number): void => onChange((place + by + pages.length) % pages.length)
   return (
     <Row gap="sm">
-      <IconButton icon={ChevronLeft} label={`Previous ${noun}`} onPress={() => step(-1)} />
+      {hasArrows && (
+        <IconButton icon={ChevronLeft} label={`Previous ${noun}`} onPress={() => step(-1)} />
+      )}
       <Touchable
         aria-label={`${shown.title}, ${shown.subtitle}. Choose a ${noun}`}
         aria-live="polite"
@@ -46,7 +50,9 @@ export function Pager({ noun, pages, place, onChange }: PagerProps): ReactNode {
         </Row>
         <Text variant="label">{shown.subtitle}</Text>
       </Touchable>
-      <IconButton icon={ChevronRight} label={`Next ${noun}`} onPress={() => step(1)} />
+      {hasArrows && (
+        <IconButton icon={ChevronRight} label={`Next ${noun}`} onPress={() => step(1)} />
+      )}
       <Sheet open={open} title={`Choose a ${noun}`} onClose={() => setOpen(false)}>
         <GroupedCard role="radiogroup" aria-label={`Choose a ${noun}`}>
           {pages.map(({ id, ...words }, index) => (

@@ -13,6 +13,9 @@ const CREDIT = ['© OpenStreetMap contributors ·', 'NYC Open Data ·', 'U.S. Ce
   .map((source) => source.replaceAll(' ', '\u00A0'))
   .join(' ')
 
+/** The most that the longest source can grow and still fit a line of the narrowest phone. */
+const CREDIT_SCALE_LIMIT = 1.3
+
 interface SceneMapProps {
   scene: Scene
   /** What paints the scene. By default it is drawn from bundled data, which needs no network. */
@@ -35,13 +38,26 @@ export function SceneMap({ scene, Canvas = Drawing, overlay }: SceneMapProps): R
         )}
       </MapFrame>
       <Legend entries={scene.legend} />
-      <Text variant="caption" tone="quiet" style={styles.credit}>
-        {scene.note ? `${scene.note}\n${CREDIT}` : CREDIT}
-      </Text>
+      <View style={styles.footer}>
+        {!!scene.note && (
+          <Text variant="caption" tone="quiet" style={styles.fine}>
+            {scene.note}
+          </Text>
+        )}
+        <Text
+          variant="caption"
+          tone="quiet"
+          maxFontSizeMultiplier={CREDIT_SCALE_LIMIT}
+          style={styles.fine}
+        >
+          {CREDIT}
+        </Text>
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  credit: { fontSize: 11, lineHeight: 14, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  fine: { fontSize: 11, lineHeight: 14 },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 })

@@ -4,11 +4,15 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button, Column, IconButton, Row, Text } from '@/components/shared'
 import { MAX_CONTENT_WIDTH, space } from '@/constants/theme'
+import { scaleLimits } from '@/constants/typeScale'
 import { MINUTE, minutesUntil } from '@/domain/time'
 import { themedStyles } from '@/hooks/useColors'
 import { useFormat } from '@/hooks/useFormat'
 import { useRehearsalClock } from '@/hooks/useRehearsal'
 import { Scrubber } from './Scrubber'
+
+// The bar does not scroll away, so it must leave room for the screen at any text size.
+const BOUNDED = { maxFontSizeMultiplier: scaleLimits.title }
 
 /** Marks every screen of a rehearsal, and holds its clock. */
 export function RehearsalBar(): ReactNode {
@@ -21,10 +25,10 @@ export function RehearsalBar(): ReactNode {
     <View style={styles.bar}>
       <Column gap="xs" style={styles.column}>
         <Row wrap justify="between" align="baseline">
-          <Text variant="strong" tone="warning">
+          <Text variant="strong" tone="warning" {...BOUNDED}>
             Rehearsal · {format.clock(now)}
           </Text>
-          <Text variant="caption" tone="warning">
+          <Text variant="caption" tone="warning" {...BOUNDED}>
             Nothing is saved
           </Text>
         </Row>

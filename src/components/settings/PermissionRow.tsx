@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
-import { Badge, ListRow, Text, type Surface } from '@/components/shared'
+import { Badge, ListRow, Row, Text, type Surface } from '@/components/shared'
 import { useFeedback, type Action } from '@/hooks/useFeedback'
 import type { Access, Permission } from '@/hooks/useLocation'
 import { useSystemSettings } from '@/hooks/useSystemSettings'
+import { useIsCramped } from '@/hooks/useTextRoom'
 
 const STATES: Record<Permission, { label: string; variant: Surface }> = {
   granted: { label: 'Allowed', variant: 'tint' },
@@ -27,6 +28,7 @@ export function PermissionRow({
 }: PermissionRowProps): ReactNode {
   const { openApp } = useSystemSettings()
   const { toast } = useFeedback()
+  const isCramped = useIsCramped()
   if (!permission) return <ListRow icon={icon} title={title} subtitle={reason} />
 
   const ask = (): void =>
@@ -35,14 +37,16 @@ export function PermissionRow({
     permission === 'askable'
       ? { label: `Allow ${title.toLowerCase()}`, onPress: ask }
       : openApp && { label: 'Change in phone settings', onPress: openApp }
+  const badge = <Badge {...STATES[permission]} />
   return (
     <ListRow
       icon={icon}
       title={title}
       subtitle={reason}
-      trailing={<Badge {...STATES[permission]} />}
+      trailing={!isCramped && badge}
       onPress={action?.onPress}
     >
+      {isCramped && <Row>{badge}</Row>}
       {action && (
         <Text variant="control" tone="accent">
           {action.label}

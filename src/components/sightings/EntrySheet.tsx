@@ -40,7 +40,7 @@ export function EntrySheet({ plan, request, onClose, ...typing }: EntrySheetProp
     <Sheet
       open
       title={sighting ? `Edit ${noun}` : `Add a ${noun}`}
-      subtitle={spot ? `Where and when you saw ${plan.runner.name}` : 'From the official tracker'}
+      subtitle={spot ? 'Where and when you saw them' : 'From the official tracker'}
       onClose={onClose}
     >
       {spot ? <SightingForm {...form} spot={spot} /> : <SplitForm {...form} {...typing} />}

@@ -18,9 +18,9 @@ const TIME_HELP: Record<TimeKind, { hint: string; placeholder: string }> = {
   // The tracker counts from the start line, which a runner may cross minutes after their wave.
   elapsed: {
     hint: 'Time since their start. Clock time is more exact.',
-    placeholder: 'Such as 1:52:30 or 28:14',
+    placeholder: 'Such as 1:52:30',
   },
-  clock: { hint: 'The time of day in New York.', placeholder: 'Such as 1:05 PM or 13:05' },
+  clock: { hint: 'The time of day in New York.', placeholder: 'Such as 1:05 PM' },
 }
 
 const AS_TYPED = {
@@ -81,7 +81,7 @@ export function SplitForm({
         <Input
           {...AS_TYPED}
           aria-label="Mark"
-          placeholder="Such as mile 13, 10K or half"
+          placeholder="Such as mile 13"
           returnKeyType="next"
           submitBehavior="submit"
           invalid={Boolean(markError)}

@@ -1,12 +1,12 @@
 import Eye from 'lucide-react-native/icons/eye'
 import Navigation from 'lucide-react-native/icons/navigation'
 import type { ReactNode } from 'react'
-import { useWindowDimensions } from 'react-native'
 import { Button, Row } from '@/components/shared'
 import type { Spot, Station } from '@/domain/atlas'
 import type { Runner } from '@/domain/records'
 import { useMapsApp } from '@/hooks/useMapsApp'
 import { useSightingActions } from '@/hooks/useSightingActions'
+import { useTextRoom } from '@/hooks/useTextRoom'
 
 /** Any narrower, and the two buttons share a row only without their icons. */
 const WIDTH_FOR_ICONS = 350
@@ -21,8 +21,7 @@ interface SpotButtonsProps {
 export function SpotButtons({ runner, spot, station }: SpotButtonsProps): ReactNode {
   const directionsTo = useMapsApp()
   const { sawThemAt } = useSightingActions(runner)
-  const { width, fontScale } = useWindowDimensions()
-  const hasRoom = width >= WIDTH_FOR_ICONS * fontScale
+  const hasRoom = useTextRoom() >= WIDTH_FOR_ICONS
   return (
     <Row gap="sm" align="stretch" wrap>
       <Button

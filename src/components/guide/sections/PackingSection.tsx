@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Card, Column, IconTile, Row, Text, type Surface } from '@/components/shared'
 import { space } from '@/constants/theme'
 import { BANNED, TO_BRING, type PackingList } from '@/data/guide/packing'
+import { useTextRoom } from '@/hooks/useTextRoom'
+import { clamp } from '@/utils/numbers'
 import { SYMBOLS } from '../symbols'
 import { Topic } from '../Topic'
 
-/** Beyond this text size, a word no longer fits a third of a phone's card. */
-const THREE_COLUMN_SCALE = 1.2
+/** The room that a column needs for its longest word, with its share of the margins. */
+const COLUMN_ROOM = 96
+const COLUMNS = { min: 1, max: 3 }
 
 export function PackingSection(): ReactNode {
   return (
@@ -23,7 +26,8 @@ export function PackingSection(): ReactNode {
 }
 
 function ItemGrid({ note, items, variant }: PackingList & { variant: Surface }): ReactNode {
-  const width = useWindowDimensions().fontScale > THREE_COLUMN_SCALE ? '50%' : '33.3%'
+  const columns = clamp(Math.floor(useTextRoom() / COLUMN_ROOM), COLUMNS)
+  const width = `${Math.floor(100 / columns)}%` as const
   return (
     <Card gap="lg">
       <Text variant="caption" tone="quiet">
@@ -36,10 +40,10 @@ function ItemGrid({ note, items, variant }: PackingList & { variant: Surface }):
             role="listitem"
             align="center"
             gap="xs"
-            style={[styles.item, { width }]}
+            style={[columns === 1 ? styles.listed : styles.item, { width }]}
           >
             <IconTile icon={SYMBOLS[symbol]} variant={variant} size={44} />
-            <Text variant="caption" align="center">
+            <Text variant="caption" align={columns === 1 ? 'left' : 'center'}>
               {title}
             </Text>
           </Column>
@@ -51,5 +55,6 @@ function ItemGrid({ note, items, variant }: PackingList & { variant: Surface }):
 
 const styles = StyleSheet.create({
   grid: { rowGap: space.md },
+  listed: { flexDirection: 'row', gap: space.md },
   item: { paddingHorizontal: space.xs },
 })
