@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test'
+import { expectAccessible } from './support/axe'
+import { enlargeText } from './support/largeText'
+import { enter, LONG_NAMES, SCENES } from './support/scenes'
+import { expect, test } from './support/test'
+import { textFaults } from './support/textFaults'
+
+const WINDOWS = [
+  { width: 320, height: 568 },
+  { width: 1024, height: 768 },
+  { width: 390, height: 844 },
+]
+
+test.use({ viewport: WINDOWS[0], contextOptions: { reducedMotion: 'reduce' } })
+
+async function expectTextFits(page: Page): Promise<void> {
+  for (const size of WINDOWS) {
+    await page.setViewportSize(size)
+    // The app learns of the new size in one frame, and has drawn for it by the next.
+    await page.evaluate(
+      () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+    )
+    await expect.poll(() => page.evaluate(textFaults, LONG_NAMES), `${size.width} wide`).toEqual([])
+  }
+}
+
+/** Escape closes a sheet or a dialog, and Back leaves a screen, even one opened by its link. */
+async function expectWayBack(page: Page): Promise<void> {
+  const dialog = page.getByRole('dialog')
+  const back = page.getByRole('button', { name: 'Back', exact: true })
+  if (await dialog.isVisible()) {
+    await page.keyboard.press('Escape')
+    await expect(dialog).toBeHidden()
+  }
+  if (await back.isVisible()) {
+    const title = page.getByRole('heading').first()
+    const before = await title.innerText()
+    await back.click()
+    await expect(title).not.toHaveText(before)
+  }
+}
+
+for (const [name, scene] of Object.entries(SCENES)) {
+  test(`${name}: fits, is accessible in both themes, and has a way back`, async ({ page }) => {
+    await enter(page, scene)
+    await expectTextFits(page)
+    for (const colorScheme of scene.audited ? [] : (['light', 'dark'] as const)) {
+      await page.emulateMedia({ colorScheme })
+      await expectAccessible(page)
+    }
+    await expectWayBack(page)
+  })
+
+  test(`${name}: fits with 200% text`, async ({ page }) => {
+    await enlargeText(page)
+    await enter(page, scene)
+    await expectTextFits(page)
+  })
+}
