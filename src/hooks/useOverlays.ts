@@ -1,5 +1,6 @@
 import { useId, useLayoutEffect } from 'react'
 import { create } from 'zustand'
+import { dismissToast } from '@/stores/feedbackStore'
 
 /** The open sheets and dialogs, lowest first. */
 const useOverlays = create<{ ids: string[] }>(() => ({ ids: [] }))
@@ -8,6 +9,8 @@ const useOverlays = create<{ ids: string[] }>(() => ({ ids: [] }))
 export function useIsTopOverlay(): boolean {
   const id = useId()
   useLayoutEffect(() => {
+    // An earlier toast would move over the sheet's Close button, and put its Undo there.
+    dismissToast()
     useOverlays.setState(({ ids }) => ({ ids: [...ids, id] }))
     return () => useOverlays.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }))
   }, [id])
