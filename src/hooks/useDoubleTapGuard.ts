@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 
 export const DOUBLE_TAP_MILLISECONDS = 500
 
@@ -16,13 +16,13 @@ export function useDoubleTapGuard(): DoubleTapGuard {
     const timer = setTimeout(() => setGuarding(false), DOUBLE_TAP_MILLISECONDS)
     return () => clearTimeout(timer)
   }, [isGuarding])
-  return {
-    isGuarding,
-    guarded:
-      (action) =>
+  const guarded = useCallback<DoubleTapGuard['guarded']>(
+    (action) =>
       (...args) => {
         setGuarding(true)
         action(...args)
       },
-  }
+    [],
+  )
+  return { isGuarding, guarded }
 }

@@ -1,6 +1,5 @@
-import { useCallback, type ReactNode } from 'react'
-import { Dashboard } from '@/components/dashboard/Dashboard'
-import type { Spot } from '@/domain/atlas'
+import { useMemo, type ReactNode } from 'react'
+import { Dashboard, type DashboardLinks } from '@/components/dashboard/Dashboard'
 import { usePlan } from '@/hooks/usePlan'
 import { useAppNavigation, useParams } from '@/navigation/routes'
 import { NotFound } from './DeadEnd'
@@ -9,23 +8,16 @@ export function DashboardScreen(): ReactNode {
   const navigation = useAppNavigation()
   const { runnerId } = useParams<'Dashboard'>()
   const plan = usePlan(runnerId)
-  const openSpot = useCallback(
-    (spot: Spot) => navigation.navigate('Spot', { runnerId, spotId: spot.id }),
+  const links = useMemo(
+    (): DashboardLinks => ({
+      goBack: navigation.goBack,
+      editRunner: () => navigation.navigate('RunnerForm', { runnerId }),
+      openSpot: (spot) => navigation.navigate('Spot', { runnerId, spotId: spot.id }),
+      openDayPlan: () => navigation.navigate('DayPlan'),
+      openFinishGuide: () =>
+        navigation.popTo('Tabs', { screen: 'RaceInfo', params: { section: 'finish' } }),
+    }),
     [navigation, runnerId],
   )
-
-  if (!plan) return <NotFound what="runner" />
-  return (
-    <Dashboard
-      key={runnerId}
-      plan={plan}
-      goBack={navigation.goBack}
-      editRunner={() => navigation.navigate('RunnerForm', { runnerId })}
-      openDayPlan={() => navigation.navigate('DayPlan')}
-      openSpot={openSpot}
-      openFinishGuide={() =>
-        navigation.popTo('Tabs', { screen: 'RaceInfo', params: { section: 'finish' } })
-      }
-    />
-  )
+  return plan ? <Dashboard key={runnerId} plan={plan} links={links} /> : <NotFound what="runner" />
 }

@@ -8,13 +8,13 @@ import { PermissionSection } from '@/components/settings/PermissionSection'
 import { UnitSection } from '@/components/settings/UnitSection'
 import { Notice, Screen, ScreenHeader } from '@/components/shared'
 import { useIsRehearsing } from '@/hooks/useRehearsal'
-import { useStagedCount } from '@/hooks/useStagedCount'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useAppNavigation } from '@/navigation/routes'
 
 export function SettingsScreen(): ReactNode {
   const navigation = useAppNavigation()
   const isRehearsing = useIsRehearsing()
-  const hasPainted = useStagedCount(2) === 2
+  const hasPainted = useAfterPaint(true)
   return (
     <Screen header={<ScreenHeader large title="Settings" />}>
       {isRehearsing && (
@@ -22,9 +22,9 @@ export function SettingsScreen(): ReactNode {
       )}
       <RehearseCard onStarted={() => navigation.navigate('Tabs', { screen: 'Runners' })} />
       <LeaveTimeSection />
-      <AlertSection />
       {hasPainted && (
         <>
+          <AlertSection />
           <UnitSection />
           <PermissionSection />
           <AboutSection onOpen={() => navigation.navigate('About')} />

@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share'
-import { useDeferredValue, type ReactNode } from 'react'
+import { type ReactNode } from 'react'
 import { SpotMap } from '@/components/map'
 import { Card, IconButton, Screen, ScreenHeader } from '@/components/shared'
 import {
@@ -14,6 +14,7 @@ import { stationById } from '@/data/stations'
 import type { RunnerPlan } from '@/domain/plan'
 import { runnerNote } from '@/domain/directions/runnerNote'
 import type { SpotPlan } from '@/domain/spotPlan'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useFormat } from '@/hooks/useFormat'
 import { useOutside } from '@/hooks/useOutside'
 import { usePlan } from '@/hooks/usePlan'
@@ -39,7 +40,7 @@ function SpotDetail({ plan, spotPlan }: { plan: RunnerPlan; spotPlan: SpotPlan }
   const navigation = useAppNavigation()
   const format = useFormat()
   const { share } = useOutside()
-  const hasPainted = useDeferredValue(true, false)
+  const hasPainted = useAfterPaint(true)
   const { runner } = plan
   const { spot } = spotPlan
   const station = present(stationById(spot.stationId), `station of ${spot.id}`)

@@ -36,7 +36,11 @@ answerAsANewPhone()
 
 beforeEach(async () => {
   await AsyncStorage.clear()
-  jest.useFakeTimers({ now: RACE_MORNING })
+  // The preset's frames are timers of no length, so that waiting for one does not move the clock.
+  jest.useFakeTimers({
+    now: RACE_MORNING,
+    doNotFake: ['requestAnimationFrame', 'cancelAnimationFrame'],
+  })
   jest.clearAllMocks()
   answerAsANewPhone()
   useFeedbackStore.setState(useFeedbackStore.getInitialState())

@@ -21,8 +21,11 @@ interface Launch {
   route?: [name: keyof StackParams, params?: object]
 }
 
-/** Moves the clock on, and lets timers, promises and renders settle. */
-export const wait = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds))
+/** Moves the clock on, and lets timers, promises, renders and the frame after them settle. */
+export async function wait(milliseconds = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds))
+  await act(() => jest.advanceTimersByTimeAsync(0))
+}
 
 /** Starts the whole app, as a cold launch does. */
 export async function launchApp({ data, now = Date.now(), route }: Launch = {}) {

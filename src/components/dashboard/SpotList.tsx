@@ -1,15 +1,13 @@
 import { FlashList } from '@shopify/flash-list'
-import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
-import { Column, Row, Text, TextLink } from '@/components/shared'
-import { space } from '@/constants/theme'
+import { createContext, memo, useContext, type ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { Column } from '@/components/shared'
 import type { Spot } from '@/domain/atlas'
-import { formatCount } from '@/domain/format'
 import type { RunnerPlan } from '@/domain/plan'
 import type { Sighting } from '@/domain/records'
 import { useContentStyle } from '@/hooks/useContentStyle'
 import { useFormat } from '@/hooks/useFormat'
-import { useStopActions } from '@/hooks/useStopActions'
+import { ListHeading } from './ListHeading'
 import { passingWords, spectatorWords, targetIdOf } from './planWords'
 import { SpotRow } from './SpotRow'
 
@@ -21,74 +19,70 @@ const DRAW_DISTANCE = 2000
 const FOLLOW_THE_TOP = { disabled: true }
 
 interface SpotListProps {
-  plan: RunnerPlan
+  /** Null for the first frame, which holds only the children. */
+  plan: RunnerPlan | null
   onOpen: (spot: Spot) => void
   onEdit: (sighting: Sighting) => void
   /** The cards that scroll above the spots. */
   children: ReactNode
 }
 
-export function SpotList({ plan, onOpen, onEdit, children }: SpotListProps): ReactNode {
+// The header reaches the list by context, so that a new hero card does not render the list again.
+const HeaderContext = createContext<ReactNode>(null)
+
+function Header(): ReactNode {
+  return useContext(HeaderContext)
+}
+
+export function SpotList({ children, ...rows }: SpotListProps): ReactNode {
+  const header = (
+    <Column gap="md">
+      {children}
+      {rows.plan && <ListHeading plan={rows.plan} />}
+    </Column>
+  )
+  return (
+    <HeaderContext value={header}>
+      <Rows {...rows} />
+    </HeaderContext>
+  )
+}
+
+const Rows = memo(function Rows({
+  plan,
+  onOpen,
+  onEdit,
+}: Omit<SpotListProps, 'children'>): ReactNode {
   const format = useFormat()
   const { width, fontScale } = useWindowDimensions()
   return (
     <FlashList
-      data={plan.spots}
+      data={plan?.spots}
       keyExtractor={({ spot }) => spot.id}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       contentContainerStyle={useContentStyle()}
-      ListHeaderComponent={
-        <Column gap="md">
-          {children}
-          <ListHeading plan={plan} />
-        </Column>
+      ListHeaderComponent={Header}
+      renderItem={({ item, index }) =>
+        plan && (
+          <SpotRow
+            runnerId={plan.runner.id}
+            spot={item.spot}
+            state={item.state}
+            sighting={item.sighting}
+            chosen={item.chosen}
+            missed={item.missed}
+            mayBeLate={item.mayBeLate}
+            passing={passingWords(item, plan.progress, format)}
+            note={spectatorWords(item, format)}
+            isTarget={item.spot.id === targetIdOf(plan)}
+            isLast={index === plan.spots.length - 1}
+            stacked={width / fontScale < ROOMY_WIDTH}
+            onOpen={onOpen}
+            onEdit={onEdit}
+          />
+        )
       }
-      renderItem={({ item, index }) => (
-        <SpotRow
-          runnerId={plan.runner.id}
-          spot={item.spot}
-          state={item.state}
-          sighting={item.sighting}
-          chosen={item.chosen}
-          missed={item.missed}
-          mayBeLate={item.mayBeLate}
-          passing={passingWords(item, plan.progress, format)}
-          note={spectatorWords(item, format)}
-          isTarget={item.spot.id === targetIdOf(plan)}
-          isLast={index === plan.spots.length - 1}
-          stacked={width / fontScale < ROOMY_WIDTH}
-          onOpen={onOpen}
-          onEdit={onEdit}
-        />
-      )}
     />
   )
-}
-
-function ListHeading({ plan: { spots, runner, hero } }: { plan: RunnerPlan }): ReactNode {
-  const { clearStops } = useStopActions()
-  const stops = spots.filter(({ chosen }) => chosen).length
-  const advice =
-    stops > 0 ? (
-      <TextLink
-        tight
-        label={`Clear ${formatCount(stops, 'stop')}`}
-        onPress={() => clearStops(runner.id)}
-      />
-    ) : (
-      <Text variant="caption" tone="quiet">
-        Star a spot to make it a stop
-      </Text>
-    )
-  return (
-    <Row wrap justify="between" style={styles.heading}>
-      <Text variant="label" role="heading">
-        {formatCount(spots.length, 'spot')}
-      </Text>
-      {hero.kind !== 'finished' && advice}
-    </Row>
-  )
-}
-
-const styles = StyleSheet.create({ heading: { paddingTop: space.xs, paddingBottom: space.md } })
+})

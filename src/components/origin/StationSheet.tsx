@@ -16,6 +16,7 @@ import { stations } from '@/data/stations'
 import type { Station } from '@/domain/atlas'
 import { needsFerry } from '@/domain/origin'
 import { searchStations } from '@/domain/stations/stationSearch'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useOriginActions } from '@/hooks/useOriginActions'
 import { StationRow } from './StationRow'
 import { FERRY_ADVICE, FERRY_STATIONS, HUBS } from './suggestions'
@@ -39,6 +40,7 @@ function StationPicker({ onDone }: { onDone: () => void }): ReactNode {
   const [typed, setTyped] = useState('')
   const [byFerry, setByFerry] = useState(false)
   const query = useDeferredValue(typed).trim()
+  const hasPainted = useAfterPaint(true)
   const found = useMemo(() => (query ? searchStations(stations, query) : HUBS), [query])
 
   function pick(station: Station): void {
@@ -76,20 +78,22 @@ function StationPicker({ onDone }: { onDone: () => void }): ReactNode {
         }}
       />
       {byFerry && <Notice alert variant="accent" icon={Ship} {...FERRY_ADVICE} />}
-      <SheetList<Station>
-        data={byFerry ? FERRY_STATIONS : found}
-        keyExtractor={({ id }: Station) => id}
-        renderItem={({ item }: { item: Station }) => <StationRow station={item} onPick={pick} />}
-        ItemSeparatorComponent={Divider}
-        ListHeaderComponent={query ? null : beforeTyping}
-        ListEmptyComponent={
-          <Notice
-            alert
-            title="No station by that name"
-            message="Try a street number such as 86, a cross street, or a line and a borough such as Q Brooklyn."
-          />
-        }
-      />
+      {hasPainted && (
+        <SheetList<Station>
+          data={byFerry ? FERRY_STATIONS : found}
+          keyExtractor={({ id }: Station) => id}
+          renderItem={({ item }: { item: Station }) => <StationRow station={item} onPick={pick} />}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponent={query ? null : beforeTyping}
+          ListEmptyComponent={
+            <Notice
+              alert
+              title="No station by that name"
+              message="Try a street number such as 86, a cross street, or a line and a borough such as Q Brooklyn."
+            />
+          }
+        />
+      )}
     </>
   )
 }

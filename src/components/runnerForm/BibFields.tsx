@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import { Chip, FieldFrame, Input, Row } from '@/components/shared'
@@ -9,7 +9,11 @@ import type { RunnerControl } from '@/hooks/useRunnerForm'
 const COLOR_NAMES: Record<BibColor, string> = { blue: 'Blue', orange: 'Orange', pink: 'Pink' }
 
 /** The bib's number and color. The colors are checkboxes, since a second tap unsets one. */
-export function BibFields({ control }: { control: RunnerControl }): ReactNode {
+export const BibFields = memo(function BibFields({
+  control,
+}: {
+  control: RunnerControl
+}): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -53,7 +57,7 @@ export function BibFields({ control }: { control: RunnerControl }): ReactNode {
       </Row>
     </FieldFrame>
   )
-}
+})
 
 const styles = StyleSheet.create({
   spaced: { gap: 6 },

@@ -1,8 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash'
-import type { ReactNode } from 'react'
+import { type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button, Column, Screen, ScreenHeader } from '@/components/shared'
 import type { Runner } from '@/domain/records'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useDeleteRunner } from '@/hooks/useDeleteRunner'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useRunnerForm } from '@/hooks/useRunnerForm'
@@ -35,6 +36,7 @@ export function RunnerForm({
   const leave = useLeaveGuard(formState.isDirty)
   const saveRunner = useSaveRunner(runner?.id, raceYear)
   const deleteRunner = useDeleteRunner()
+  const hasPainted = useAfterPaint(true)
 
   const save = handleSubmit(async (details) => {
     if (await saveRunner(details)) leave(onSaved)
@@ -65,19 +67,19 @@ export function RunnerForm({
         <View {...section('goal')}>
           <GoalField control={control} raceYear={raceYear} />
         </View>
-        <View {...section('bib')}>
-          <BibFields control={control} />
-        </View>
+        <View {...section('bib')}>{hasPainted && <BibFields control={control} />}</View>
         <View {...section('lookFor')}>
-          <TextField
-            control={control}
-            name="lookFor"
-            label="Look for"
-            optional
-            placeholder="What they'll wear"
-          />
+          {hasPainted && (
+            <TextField
+              control={control}
+              name="lookFor"
+              label="Look for"
+              optional
+              placeholder="What they'll wear"
+            />
+          )}
         </View>
-        {runner && (
+        {hasPainted && runner && (
           <Button
             variant="danger"
             icon={Trash}

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { Keyboard, View } from 'react-native'
 import { ChoiceGroup, Column, FieldFrame, Row, TextLink, TimeField } from '@/components/shared'
@@ -19,7 +19,10 @@ interface StartFieldsProps {
 }
 
 /** The waves with their times, and the custom start that can take a wave's place. */
-export function StartFields({ control, raceYear }: StartFieldsProps): ReactNode {
+export const StartFields = memo(function StartFields({
+  control,
+  raceYear,
+}: StartFieldsProps): ReactNode {
   const styles = useStyles()
   const format = useFormat()
   const {
@@ -84,7 +87,7 @@ export function StartFields({ control, raceYear }: StartFieldsProps): ReactNode 
       </Row>
     </Column>
   )
-}
+})
 
 const useStyles = themedStyles((colors) => ({
   waves: { borderRadius: radius.md, outlineColor: colors.danger, outlineOffset: 2 },

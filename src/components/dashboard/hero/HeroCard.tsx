@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import { memo, type ReactElement, type ReactNode } from 'react'
 import { OriginQuestion } from '@/components/origin/OriginQuestion'
 import { WaveTimesNote } from '@/components/runnerForm/WaveTimesNote'
 import { Card, Text } from '@/components/shared'
@@ -15,7 +15,7 @@ import type { HeroProps } from './types'
 type HeroCardProps = Omit<HeroProps<Hero['kind']>, 'hero'>
 
 /** The one thing to do now for a runner. */
-export function HeroCard({ plan, actions }: HeroCardProps): ReactNode {
+export const HeroCard = memo(function HeroCard({ plan, actions }: HeroCardProps): ReactNode {
   const { warning } = useColors()
   const isAway = useIsAwayFromNewYork()
   const { hero, runner, progress, now } = plan
@@ -31,7 +31,7 @@ export function HeroCard({ plan, actions }: HeroCardProps): ReactNode {
       )}
     </Card>
   )
-}
+})
 
 function HeroBody(props: HeroCardProps): ReactElement {
   const { hero } = props.plan

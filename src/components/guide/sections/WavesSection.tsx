@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { useStagedCount } from '@/hooks/useStagedCount'
+import { useStagedCount } from '@/hooks/useAfterPaint'
 import { CrowdTimes } from '../CrowdTimes'
 import { StartTimes } from '../StartTimes'
 
