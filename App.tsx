@@ -1,9 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState, type ReactNode } from 'react'
-import { ErrorBoundary } from 'react-error-boundary'
 import { AlertBanner } from '@/components/alerts/AlertBanner'
 import { RehearsalBar } from '@/components/rehearsal/RehearsalBar'
-import { CrashScreen } from '@/components/shell/CrashScreen'
 import { Shell } from '@/components/shell/Shell'
 import { StorageNotice } from '@/components/shell/StorageNotice'
 import { useAlertTaps, useAlertWatch } from '@/hooks/useAlertWatch'
@@ -29,10 +27,8 @@ export function App(): ReactNode {
 
   if (!isReady) return null
   return (
-    <Shell>
-      <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setCrashed(true)}>
-        <LoadedApp startAtHome={hasCrashed} />
-      </ErrorBoundary>
+    <Shell onRecover={() => setCrashed(true)}>
+      <LoadedApp startAtHome={hasCrashed} />
     </Shell>
   )
 }

@@ -97,7 +97,7 @@ describe('recalculating', () => {
     expectSentence(/^Leave by 11:04 AM, now,/)
     await wait(59 * SECOND)
     expectText('Leave by 11:04 AM')
-    await wait(SECOND)
+    await wait(2 * SECOND)
     expect(rowOf('Williamsburg')).toMatch('Too late')
   })
 

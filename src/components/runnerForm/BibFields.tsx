@@ -62,6 +62,6 @@ export const BibFields = memo(function BibFields({
 const styles = StyleSheet.create({
   spaced: { gap: 6 },
   number: { flexGrow: 3, width: 100 },
-  colors: { flexGrow: 1 },
+  colors: { flexGrow: 1, flexBasis: 230 },
   color: { flexGrow: 1, paddingHorizontal: space.sm },
 })

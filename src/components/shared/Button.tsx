@@ -41,7 +41,7 @@ export function Button({
       <Text
         variant={compact ? 'control' : 'button'}
         tone={tone}
-        style={trailingIcon || trailingText ? styles.grow : styles.centered}
+        style={trailingIcon || trailingText ? styles.leading : styles.centered}
       >
         {label}
       </Text>
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
   full: { minHeight: 50, paddingHorizontal: 14 },
   grow: { flexGrow: 1, flexShrink: 1 },
   centered: { textAlign: 'center' },
+  leading: { marginRight: 'auto' },
   trailing: { maxWidth: '36%' },
 })

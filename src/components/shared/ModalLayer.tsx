@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal'
-import { useEffect, useEffectEvent, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, useId, type ReactNode } from 'react'
 import { BackHandler, Keyboard, StyleSheet } from 'react-native'
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
 import type { ModalLayerProps } from './types'
@@ -8,6 +8,7 @@ const FADE_MILLISECONDS = 150
 
 /** Draws over the whole app. It is no native modal, because iOS presents only one at a time. */
 export function ModalLayer({ label, covered, onClose, children }: ModalLayerProps): ReactNode {
+  const id = useId()
   const close = useEffectEvent(onClose)
 
   useEffect(() => {
@@ -22,6 +23,7 @@ export function ModalLayer({ label, covered, onClose, children }: ModalLayerProp
   return (
     <Portal>
       <Animated.View
+        key={id}
         role="dialog"
         aria-label={label}
         aria-hidden={covered}

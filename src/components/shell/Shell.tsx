@@ -3,11 +3,13 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, useState, type ReactNode } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
 import { useColorScheme } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { palettes } from '@/constants/theme'
 import { SchemeContext } from '@/hooks/useColors'
+import { CrashScreen } from './CrashScreen'
 import { Frame } from './Frame'
 import { QuestionDialog } from './QuestionDialog'
 
@@ -15,7 +17,13 @@ import { QuestionDialog } from './QuestionDialog'
 const QUERY_DEFAULTS = { queries: { networkMode: 'always', gcTime: Infinity } } as const
 
 /** Everything that screens take for granted: theme, safe areas, gestures, sheets and feedback. */
-export function Shell({ children }: { children: ReactNode }): ReactNode {
+export function Shell({
+  children,
+  onRecover,
+}: {
+  children: ReactNode
+  onRecover?: () => void
+}): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light'
   const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }))
 
@@ -28,11 +36,20 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
           <SchemeContext value={scheme}>
-            <PortalProvider>
-              <StatusBar style="auto" />
-              <Frame>{children}</Frame>
-              <QuestionDialog />
-            </PortalProvider>
+            <ErrorBoundary
+              onReset={onRecover}
+              fallbackRender={(crash) => (
+                <Frame>
+                  <CrashScreen {...crash} />
+                </Frame>
+              )}
+            >
+              <PortalProvider>
+                <StatusBar style="auto" />
+                <Frame>{children}</Frame>
+                <QuestionDialog />
+              </PortalProvider>
+            </ErrorBoundary>
           </SchemeContext>
         </QueryClientProvider>
       </SafeAreaProvider>
