@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest'
+import { atlas } from '@/data/atlas'
 import { spotById } from '@/data/spots'
 import {
   aRunner,
@@ -78,14 +79,14 @@ describe('on the way', () => {
 
   it('holds the spot and its steps while passing another', () => {
     const now = leaveBy + 5 * MINUTE
-    const plan = planOf(withFix(onTheWay, { ...spotById('long-island-city'), at: now }), now)
+    const plan = planOf(withFix(onTheWay, atlas, { ...spotById('long-island-city'), at: now }), now)
     expect(plan.hero.kind).toBe('on-the-way')
     expect(plan.hero.target.journey.origin.name).toBe('14 St-Union Sq')
     expect(currentSpot(plan).spot.id).toBe('williamsburg')
   })
 
   it('has not arrived while a newer position says otherwise', () => {
-    const late = withFix(onTheWay, { lat: 40.7345, lng: -73.99, at: dueAt + MINUTE })
+    const late = withFix(onTheWay, atlas, { lat: 40.7345, lng: -73.99, at: dueAt + MINUTE })
     expect(card(late, dueAt + MINUTE)).toBe('on-the-way williamsburg')
   })
 

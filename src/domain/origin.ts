@@ -84,10 +84,15 @@ function nearestStation(atlas: Atlas, point: LatLng, land: Land | undefined): St
   return nearestOf(atlas.stations)
 }
 
-function locationOrigin(atlas: Atlas, point: LatLng): Origin | NoOrigin {
+export function spotAt(atlas: Atlas, point: LatLng): Spot | undefined {
   const metersTo = (spot: Spot): number => metersBetween(point, standPoint(spot, null))
   const spot = minBy(atlas.spots, metersTo)
-  if (spot && metersTo(spot) <= SAME_PLACE_METERS) return spotOrigin(atlas, spot)
+  return spot && metersTo(spot) <= SAME_PLACE_METERS ? spot : undefined
+}
+
+function locationOrigin(atlas: Atlas, point: LatLng): Origin | NoOrigin {
+  const spot = spotAt(atlas, point)
+  if (spot) return spotOrigin(atlas, spot)
 
   const land = landAt(atlas, point)
   const station = nearestStation(atlas, point, land)

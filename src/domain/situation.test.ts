@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest'
 import { atlas } from '@/data/atlas'
+import { spotById } from '@/data/spots'
 import { aSighting, at, JANUARY, someData, startingAt } from '../../test/support/raceDay'
 import { withCheckIn, withFix, withLocationPreferred, withPickedStation } from './edits/whereabouts'
 import { movedBy } from './geo'
@@ -8,7 +9,7 @@ import { DAY } from './time'
 
 const TIMES_SQUARE = { lat: 40.758, lng: -73.9855 }
 const nowhere = someData({ whereabouts: {} })
-const located = (point, when = at('9:00')) => withFix(nowhere, { ...point, at: when })
+const located = (point, when = at('9:00')) => withFix(nowhere, atlas, { ...point, at: when })
 const originOf = (data, now = at('12:00'), status = 'on') =>
   situationOf(atlas, data, now, status).origin
 
@@ -67,7 +68,31 @@ describe('the origin', () => {
 
 it('replans for a move of over 200 m and no less', () => {
   const data = located(TIMES_SQUARE)
-  const moved = (meters) => withFix(data, { ...movedBy(TIMES_SQUARE, meters, 0), at: at('9:10') })
+  const moved = (meters) =>
+    withFix(data, atlas, { ...movedBy(TIMES_SQUARE, meters, 0), at: at('9:10') })
   expect(moved(199)).toBe(data)
   expect(moved(201).whereabouts.fix.at).toBe(at('9:10'))
+})
+
+describe('a position that is less than a clear move', () => {
+  const curb = spotById('first-ave-72')
+  const then = (data, point, accuracy) =>
+    originOf(withFix(data, atlas, { ...point, at: at('11:00') }, accuracy)).name
+
+  it('counts when it reaches a spot', () => {
+    expect(then(located(movedBy(curb, 260, 300)), movedBy(curb, 90, 300))).toBe(curb.name)
+  })
+
+  it('does not take anyone from a spot when it is rough', () => {
+    expect(then(located(curb), movedBy(curb, 250, 300), 450)).toBe(curb.name)
+  })
+
+  it('overrules a sighting across town, but not a check-in a few blocks away', () => {
+    const toldByAFriend = { ...located(curb), sightings: [aSighting('bay-ridge', '10:19')] }
+    expect(then(toldByAFriend, curb)).toBe(curb.name)
+    const upTheAvenue = movedBy(curb, 300, 29)
+    expect(then(withCheckIn(located(upTheAvenue), curb.id, at('10:00')), upTheAvenue)).toBe(
+      curb.name,
+    )
+  })
 })

@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
+import { atlas } from '@/data/atlas'
 import { withFix, withoutFix } from '@/domain/edits/whereabouts'
 import type { LocationStatus } from '@/domain/situation'
 import { SECOND } from '@/domain/time'
@@ -42,7 +43,9 @@ function watchPosition(): () => void {
     clearTimeout(giveUp)
     const reading = { lat, lng, at: Date.now() }
     // A position can arrive between "Delete all data" and the end of the watch.
-    keeper.change((data) => (data.settings.onboarded ? withFix(data, reading) : data))
+    keeper.change((data) =>
+      data.settings.onboarded ? withFix(data, atlas, reading, accuracyMeters) : data,
+    )
     useDeviceStore.setState({ locationStatus: 'on' })
   })
   return () => {

@@ -1,27 +1,18 @@
 import type { Atlas } from '../atlas'
-import { metersBetween } from '../geo'
 import type { Move } from '../journey'
-import { originAt, SAME_PLACE_METERS } from '../origin'
+import { originAt } from '../origin'
+import { isNews } from '../positionNews'
 import type { Fix, UserData, Whereabouts } from '../records'
 import type { LocationStatus } from '../situation'
-import { isSameDay, MINUTE, type Instant } from '../time'
+import { MINUTE, type Instant } from '../time'
 
 function withClues(data: UserData, clues: Partial<Whereabouts>): UserData {
   return { ...data, whereabouts: { ...data.whereabouts, ...clues } }
 }
 
-/**
- * Keeps a position only when it is news: a move of over 200 m, the first of the day, or the first
- * since a trip was due. Any other would replan for nothing and overrule what the spectator chose.
- */
-export function withFix(data: UserData, reading: Fix): UserData {
-  const { fix, heading } = data.whereabouts
-  const isNews =
-    !fix ||
-    metersBetween(fix, reading) > SAME_PLACE_METERS ||
-    !isSameDay(fix.at, reading.at) ||
-    (heading !== null && fix.at < heading.dueAt && heading.dueAt <= reading.at)
-  return isNews ? withClues(data, { fix: reading }) : data
+/** Gives the same data for a position that is not news. */
+export function withFix(data: UserData, atlas: Atlas, reading: Fix, accuracyMeters = 0): UserData {
+  return isNews(atlas, data, reading, accuracyMeters) ? withClues(data, { fix: reading }) : data
 }
 
 export function withoutFix(data: UserData): UserData {
