@@ -9,7 +9,9 @@ import {
   planOf,
   someData,
   spotOf,
+  startingAt,
 } from '../../test/support/raceDay'
+import { withoutRunner } from './edits/runners'
 import { withMiss, withStopChosen } from './edits/stops'
 import { withCheckIn, withFix, withHeading, withoutHeading } from './edits/whereabouts'
 import { currentSpot } from './plan'
@@ -32,6 +34,12 @@ describe('from a starting station', () => {
   it('offers the first spot months ahead', () => {
     expect(heroAt(atHome, JANUARY)).toMatchObject({ kind: 'leave', urgent: false, slipped: null })
     expect(card(atHome, JANUARY)).toBe('leave bay-ridge')
+  })
+
+  it('still gives a leave time when the station is beside a spot', () => {
+    const data = someData({ whereabouts: startingAt('L08') })
+    expect(card(data, at('7:00'))).toBe('leave bay-ridge')
+    expect(card(data, at('11:20'))).toBe('leave williamsburg')
   })
 
   it('turns urgent inside the alert lead', () => {
@@ -88,6 +96,11 @@ describe('on the way', () => {
   it('has not arrived while a newer position says otherwise', () => {
     const late = withFix(onTheWay, atlas, { lat: 40.7345, lng: -73.99, at: dueAt + MINUTE })
     expect(card(late, dueAt + MINUTE)).toBe('on-the-way williamsburg')
+  })
+
+  it('leaves the spectator at the spot when its runner is deleted', () => {
+    const runner = aRunner({ id: 'jonas', waveId: '3' })
+    expect(card(withoutRunner(onTheWay, 'maya'), dueAt, { runner })).toBe('at-spot williamsburg')
   })
 
   it('holds for another runner too, unless they have other stops', () => {

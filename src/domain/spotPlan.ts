@@ -64,7 +64,8 @@ export function planSpots(
     const journey = origin && trip && passing && journeyFor(origin, trip, passing, settings)
 
     let presence: SpotPlan['presence'] = null
-    if (raceDay && trip?.kind === 'none') presence = 'here'
+    // A starting station is where the day begins, not a place on the curb.
+    if (raceDay && trip?.kind === 'none' && origin?.place.kind !== 'station') presence = 'here'
     else if (raceDay && headingTo === spot.id) presence = 'heading'
 
     const isAhead = passing !== null && !sighting && !missed && now <= passing.watchUntil

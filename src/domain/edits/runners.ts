@@ -1,4 +1,4 @@
-import { LIMITS, type Runner, type UserData } from '../records'
+import { LIMITS, type Runner, type UserData, type Whereabouts } from '../records'
 
 export function hasRoomForRunner({ runners }: Pick<UserData, 'runners'>): boolean {
   return runners.length < LIMITS.runners
@@ -12,10 +12,16 @@ export function withRunner(data: UserData, runner: Runner): UserData {
   return { ...data, runners }
 }
 
+/** The spectator still ends up at the spot that they set off for. */
+function withoutTripFor(whereabouts: Whereabouts, runnerId: string): Whereabouts {
+  const { heading } = whereabouts
+  if (heading?.runnerId !== runnerId) return whereabouts
+  return { ...whereabouts, heading: null, checkIn: { spotId: heading.spotId, at: heading.dueAt } }
+}
+
 /** Removes a runner and every record about them. */
 export function withoutRunner(data: UserData, runnerId: string): UserData {
   const isOthers = (record: { runnerId: string }): boolean => record.runnerId !== runnerId
-  const { heading } = data.whereabouts
   return {
     ...data,
     runners: data.runners.filter(({ id }) => id !== runnerId),
@@ -23,7 +29,7 @@ export function withoutRunner(data: UserData, runnerId: string): UserData {
     stops: data.stops.filter(isOthers),
     misses: data.misses.filter(isOthers),
     notifications: data.notifications.filter(isOthers),
-    whereabouts: { ...data.whereabouts, heading: heading && isOthers(heading) ? heading : null },
+    whereabouts: withoutTripFor(data.whereabouts, runnerId),
     dayChoices: {
       ...data.dayChoices,
       runnerIds: data.dayChoices.runnerIds.filter((id) => id !== runnerId),
