@@ -73,7 +73,7 @@ export function spectate(atlas: Atlas, day: Day, habits: Habits): Visit[] {
     visits.push({ spot, outcome: isSeen ? 'seen' : miss, hadLeaveTime, minutesAtCurb })
     data = isSeen
       ? withSightings(data, [{ ...stop, id: spot.id, courseMeters: spot.courseMeters, seenAt }])
-      : withMiss(data, stop, true)
+      : withMiss(data, stop, passing, doneAt)
     now = doneAt
   }
 

@@ -135,8 +135,25 @@ describe('at a spot', () => {
     const seen = planOf({ ...here, sightings: [aSighting('williamsburg', '11:31')] }, at('11:31'))
     expect(seen.hero).toMatchObject({ kind: 'leave', slipped: null })
     expect(seen.spots.slice(3, 5).map(({ state }) => state)).toEqual(['passed', 'seen'])
-    const missed = withMiss(here, { runnerId: 'maya', spotId: 'williamsburg' }, true)
+    const missed = withMiss(
+      here,
+      { runnerId: 'maya', spotId: 'williamsburg' },
+      toWilliamsburg.passing,
+      at('11:31'),
+    )
     expect(heroAt(missed, at('11:31')).kind).toBe('leave')
+  })
+
+  it('stays after all when a split shows that a missed runner is still to come', () => {
+    const missed = withMiss(
+      here,
+      { runnerId: 'maya', spotId: 'williamsburg' },
+      toWilliamsburg.passing,
+      at('11:40'),
+    )
+    const splitAt = (clock) => ({ ...missed, sightings: [aSighting('15000', clock)] })
+    expect(card(splitAt('11:28'), at('11:41'))).toBe('at-spot williamsburg')
+    expect(heroAt(splitAt('11:13'), at('11:41')).kind).toBe('leave')
   })
 
   it('is finished once seen at the finish', () => {

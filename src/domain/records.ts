@@ -61,8 +61,11 @@ export const settingsSchema = z.object({
   units: z.enum(['mi', 'km']),
 })
 
-/** One runner at one spot: a chosen stop, or a place where they were missed. */
+/** One runner at one spot. */
 export const stopSchema = z.object({ runnerId: id, spotId: id })
+
+/** "I missed them". It lapses if a new start or split shows that they pass after `passedBy`. */
+export const missSchema = z.extend(stopSchema, { passedBy: instant })
 
 const placeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('station'), stationId: id }),
@@ -124,7 +127,7 @@ export interface UserData {
   /** The chosen stops. Their order in time follows from the runners' paces. */
   stops: readonly Stop[]
   /** Where the spectator tapped "I missed them". */
-  misses: readonly Stop[]
+  misses: readonly z.infer<typeof missSchema>[]
   /** Alerts that were set or have fired, kept so that none fires twice. */
   notifications: readonly ScheduledNotification[]
   settings: Settings

@@ -58,8 +58,10 @@ export function planSpots(
   return atlas.spots.map((spot) => {
     const isThisSpot = ({ spotId }: { spotId: string }): boolean => spotId === spot.id
     const sighting = sightings.find(isThisSpot)
-    const missed = misses.some(isThisSpot)
     const passing = passingAt(atlas, progress, spot.courseMeters)
+    const missed = misses.some(
+      (miss) => isThisSpot(miss) && (passing?.center ?? 0) <= miss.passedBy,
+    )
     const trip = origin && tripTo(atlas, origin, spot, runner, settings)
     const journey = origin && trip && passing && journeyFor(origin, trip, passing, settings)
 

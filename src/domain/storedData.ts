@@ -4,6 +4,7 @@ import * as z from 'zod/mini'
 import {
   dayChoicesSchema,
   FRESH_DATA,
+  missSchema,
   notificationSchema,
   runnerSchema,
   settingsSchema,
@@ -79,7 +80,7 @@ export function fromStoredText(text: string): StoredReading {
     runners: salvage.list(runnerSchema, stored.runners),
     sightings: salvage.list(sightingSchema, stored.sightings),
     stops: salvage.list(stopSchema, stored.stops),
-    misses: salvage.list(stopSchema, stored.misses),
+    misses: salvage.list(missSchema, stored.misses),
     notifications: salvage.list(notificationSchema, stored.notifications),
     settings: salvage.members(settingsSchema.shape, FRESH_DATA.settings, stored.settings),
     whereabouts: salvage.members(

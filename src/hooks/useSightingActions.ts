@@ -2,7 +2,6 @@ import { useMemo } from 'react'
 import { atlas } from '@/data/atlas'
 import type { Spot } from '@/domain/atlas'
 import { reversed, withSightingChange, type SightingChange } from '@/domain/edits/sightings'
-import { startOf } from '@/domain/forecast'
 import type { Format } from '@/domain/format'
 import { planRunner } from '@/domain/plan'
 import type { Runner, Sighting } from '@/domain/records'
@@ -13,7 +12,7 @@ import {
   type Report,
   type SightingDraft,
 } from '@/domain/sightings/sightingDraft'
-import { nextPrompt, type Reply } from '@/domain/sightings/sightingPrompts'
+import { nextPrompt, refusalPrompt, type Reply } from '@/domain/sightings/sightingPrompts'
 import { confirmationOf, refusalMessage, sightingLabel } from '@/domain/sightings/sightingWords'
 import { situationOf } from '@/domain/situation'
 import { confirmByTouch } from '@/services/haptics'
@@ -78,9 +77,12 @@ async function record(format: Format, runner: Runner, draft: SightingDraft): Pro
   const now = tick()
   const message = refusalMessage(atlas, format, draft.runner, draft.sighting.seenAt, now)
   if (message) {
-    const title = now > startOf(atlas, runner) ? 'That race is over' : 'Too early for a sighting'
-    await ask({ title, message, choices: [{ label: 'OK', value: null, tone: 'accent' }] })
-    return 'refused'
+    const moved = await draftAfter(
+      await ask(refusalPrompt({ atlas, format, draft }, message)),
+      runner,
+      draft,
+    )
+    return moved ? record(format, runner, moved) : 'refused'
   }
 
   const review = reviewDraft(atlas, currentData(), draft, now)

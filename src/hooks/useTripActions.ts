@@ -1,5 +1,5 @@
 import type { Spot } from '@/domain/atlas'
-import { withMiss } from '@/domain/edits/stops'
+import { withMiss, withoutMiss } from '@/domain/edits/stops'
 import { withCheckIn, withHeading, withoutHeading } from '@/domain/edits/whereabouts'
 import type { Move } from '@/domain/journey'
 import { currentData, edit } from '@/stores/dataStore'
@@ -12,12 +12,12 @@ interface TripActions {
   /** "I'm here", with Undo. */
   arriveAt: (spot: Spot) => void
   /** "I missed them", with Undo. */
-  markMissed: (runnerId: string, spot: Spot) => void
+  markMissed: (runnerId: string, move: Move) => void
   takeBackMiss: (runnerId: string, spot: Spot) => void
 }
 
 function takeBackMiss(runnerId: string, spot: Spot): void {
-  edit((data) => withMiss(data, { runnerId, spotId: spot.id }, false))
+  edit((data) => withoutMiss(data, { runnerId, spotId: spot.id }))
 }
 
 const actions: TripActions = {
@@ -30,8 +30,8 @@ const actions: TripActions = {
     edit((data, now) => withCheckIn(data, spot.id, now))
     toast({ message: `You're at ${spot.name}.`, action: { label: 'Undo', onPress: undo } })
   },
-  markMissed(runnerId, spot) {
-    edit((data) => withMiss(data, { runnerId, spotId: spot.id }, true))
+  markMissed(runnerId, { spot, passing }) {
+    edit((data, now) => withMiss(data, { runnerId, spotId: spot.id }, passing, now))
     toast({
       message: `${spot.name} is marked as missed.`,
       action: { label: 'Undo', onPress: () => takeBackMiss(runnerId, spot) },

@@ -75,6 +75,13 @@ describe('one tap', () => {
     expect(notificationAsync).not.toHaveBeenCalled()
   })
 
+  it('offers an earlier wave for someone seen before their start', async () => {
+    await openDashboard('10:18', { runners: [aRunner({ waveId: '3' })] })
+    await sawThem()
+    await tap('They started in Wave 2')
+    expect([saved(), currentData().runners[0].waveId]).toEqual([{ 'bay-ridge': at('10:18') }, '2'])
+  })
+
   it('is refused from a spot on the day after the race', async () => {
     const route = ['Spot', { runnerId: 'maya', spotId: 'harlem' }]
     await launchApp({ data: someData(), now: at('12:00') + DAY, route })

@@ -54,7 +54,7 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
       cancelTrip: guarded(trip.cancelTrip),
       arriveAt: guarded(trip.arriveAt),
       sawThemAt: guarded(sawThemAt),
-      missedThemAt: guarded((spot) => trip.markMissed(runner.id, spot)),
+      missedThemAt: guarded((move) => trip.markMissed(runner.id, move)),
     }),
     [links, guarded, trip, sawThemAt, runner.id],
   )

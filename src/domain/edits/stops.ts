@@ -1,21 +1,31 @@
+import type { PassRange } from '../pace'
 import type { Stop, UserData } from '../records'
+import type { Instant } from '../time'
 
-function marked(stops: readonly Stop[], stop: Stop, isMarked: boolean): Stop[] {
-  const others = stops.filter(
+function without<T extends Stop>(stops: readonly T[], stop: Stop): T[] {
+  return stops.filter(
     ({ runnerId, spotId }) => runnerId !== stop.runnerId || spotId !== stop.spotId,
   )
-  return isMarked ? [...others, stop] : others
 }
 
 export function withStopChosen(data: UserData, stop: Stop, chosen: boolean): UserData {
-  return { ...data, stops: marked(data.stops, stop, chosen) }
+  return { ...data, stops: [...without(data.stops, stop), ...(chosen ? [stop] : [])] }
 }
 
 export function withoutStopsOf(data: UserData, runnerId: string): UserData {
   return { ...data, stops: data.stops.filter((stop) => stop.runnerId !== runnerId) }
 }
 
-/** "I missed them", or taking that back. */
-export function withMiss(data: UserData, stop: Stop, missed: boolean): UserData {
-  return { ...data, misses: marked(data.misses, stop, missed) }
+export function withMiss(
+  data: UserData,
+  stop: Stop,
+  { center }: PassRange,
+  now: Instant,
+): UserData {
+  const miss = { ...stop, passedBy: Math.max(center, now) }
+  return { ...data, misses: [...without(data.misses, stop), miss] }
+}
+
+export function withoutMiss(data: UserData, stop: Stop): UserData {
+  return { ...data, misses: without(data.misses, stop) }
 }

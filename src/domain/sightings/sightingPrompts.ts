@@ -5,7 +5,7 @@ import { formatList, type Format } from '../format'
 import { goalPace, paceBetween } from '../pace'
 import type { Sighting } from '../records'
 import type { SightingDraft } from './sightingDraft'
-import type { OddPace, SightingReview } from './sightingReview'
+import { betterWave, type OddPace, type SightingReview } from './sightingReview'
 import { sightingLabel } from './sightingWords'
 import { MINUTE, type Instant } from '../time'
 import { isSplit, sightingPlaceName } from './timingMarks'
@@ -46,6 +46,24 @@ const ledByFirst = (choices: Option[]): Option[] =>
 /** A form has its own field for the place. */
 const anotherSpot = ({ entry }: SightingDraft): Option[] =>
   entry === 'tapped' ? [{ label: 'Choose another spot', value: 'another-spot' }] : []
+
+const inWave = (draft: SightingDraft, wave: Wave): SightingDraft => ({
+  ...draft,
+  runner: { ...draft.runner, waveId: wave.id, startOverride: null },
+})
+
+/** Says why a time was refused. Someone seen before their start may be in an earlier wave. */
+export function refusalPrompt({ atlas, draft }: Asking, message: string): Prompt {
+  const { runner, sighting } = draft
+  const isEarly = sighting.seenAt <= startOf(atlas, runner)
+  const wave = isEarly && betterWave(atlas, runner, sighting)
+  const move = wave ? [{ label: `They started in ${wave.label}`, value: inWave(draft, wave) }] : []
+  return {
+    title: isEarly ? 'Too early for a sighting' : 'That race is over',
+    message,
+    choices: ledByFirst([{ label: 'OK', value: null }, ...move]),
+  }
+}
 
 function replacePrompt({ atlas, format, draft }: Asking, old: Sighting): Prompt {
   const { sighting, runner, dropped } = draft
@@ -92,20 +110,20 @@ function orderPrompt({ atlas, format, draft }: Asking, conflicts: Sighting[]): P
   }
 }
 
-function laterWavePrompt({ atlas, format, draft }: Asking, wave: Wave): Prompt {
+function otherWavePrompt({ atlas, format, draft }: Asking, wave: Wave): Prompt {
   const { sighting, runner } = draft
   const start = startOf(atlas, runner)
   const paceFrom = (seenAt: Instant): string =>
     format.pace(paceBetween({ courseMeters: 0, seenAt }, sighting))
   return {
-    title: `Did ${runner.name} start in a later wave?`,
+    title: `Did ${runner.name} start in ${wave.startTime > start ? 'a later' : 'an earlier'} wave?`,
     message:
       `${placeAndTime(atlas, format, sighting)} means ${paceFrom(start)}, far off their goal of ` +
       `${format.pace(goalPace(runner.goalSeconds))}. From ${wave.label} it's ${paceFrom(wave.startTime)}.`,
     choices: ledByFirst([
       {
         label: `Yes, ${wave.label} at ${format.clock(wave.startTime)}`,
-        value: { ...draft, runner: { ...runner, waveId: wave.id, startOverride: null } },
+        value: inWave(draft, wave),
       },
       { label: 'Set a custom start', value: 'custom-start' },
       { label: `No, keep the ${format.clock(start)} start`, value: { ...draft, keepsStart: true } },
@@ -134,10 +152,10 @@ function oddPacePrompt({ atlas, format, draft }: Asking, { pace, verdict }: OddP
 /** Gives null once nothing is left to ask. */
 export function nextPrompt(
   asking: Asking,
-  { replaces, conflicts, laterWave, oddPace }: Extract<SightingReview, { kind: 'allowed' }>,
+  { replaces, conflicts, otherWave, oddPace }: Extract<SightingReview, { kind: 'allowed' }>,
 ): Prompt | null {
   if (replaces) return replacePrompt(asking, replaces)
   if (conflicts.length > 0) return orderPrompt(asking, conflicts)
-  if (laterWave && !asking.draft.keepsStart) return laterWavePrompt(asking, laterWave)
+  if (otherWave && !asking.draft.keepsStart) return otherWavePrompt(asking, otherWave)
   return oddPace && !asking.draft.keepsPace ? oddPacePrompt(asking, oddPace) : null
 }

@@ -10,7 +10,7 @@ const NO_QUESTIONS = {
   kind: 'allowed',
   replaces: null,
   conflicts: [],
-  laterWave: null,
+  otherWave: null,
   oddPace: null,
 }
 
@@ -55,11 +55,12 @@ it('asks about a pace under 2:00 or over 15:00 a kilometer', () => {
   expect(review('sunset-park', '10:57', [atlantic]).oddPace.verdict).toBe('fast')
 })
 
-it('offers the later wave that a first sighting fits', () => {
-  expect(review('bay-ridge', '10:56').laterWave.id).toBe('3')
-  expect(review('bay-ridge', '11:31').laterWave.id).toBe('4')
-  expect(review('harlem', '13:30').laterWave).toBeNull()
-  expect(review('williamsburg', '12:05', [atlantic]).laterWave).toBeNull()
+it('offers the wave that a first sighting fits', () => {
+  expect(review('atlantic', '10:23').otherWave.id).toBe('1')
+  expect(review('bay-ridge', '10:56').otherWave.id).toBe('3')
+  expect(review('bay-ridge', '11:31').otherWave.id).toBe('4')
+  expect(review('harlem', '13:30').otherWave).toBeNull()
+  expect(review('williamsburg', '12:05', [atlantic]).otherWave).toBeNull()
 })
 
 const movedToWave = (waveId, sightings, clock = '12:00') =>

@@ -15,8 +15,10 @@ import { MINUTE, type Instant } from '../time'
 
 /** Seconds per kilometer. */
 const LIKELY_PACE = { fastest: 120, slowest: 900 }
-/** A first sighting this many times slower than the goal is far off. */
+/** A first sighting this many times slower or faster than the goal is far off. */
 const FAR_OFF = 1.2
+/** A wave that leaves it this far off explains nothing. */
+const HOPELESS = 1.6
 
 export interface OddPace {
   pace: number
@@ -39,7 +41,7 @@ export type SightingReview =
       replaces: Sighting | null
       /** Sightings that are out of course order with this one, in either direction. */
       conflicts: Sighting[]
-      laterWave: Wave | null
+      otherWave: Wave | null
       oddPace: OddPace | null
     }
 
@@ -50,18 +52,16 @@ function oddPaceBetween(from: Checkpoint, to: Checkpoint | undefined): OddPace |
   return pace > LIKELY_PACE.slowest ? { pace, verdict: 'slow' } : null
 }
 
-function betterWave(atlas: Atlas, runner: Runner, first: Checkpoint): Wave | null {
-  const start = startOf(atlas, runner)
-  const timesGoal = (from: Instant): number =>
-    (first.seenAt - from) / (first.courseMeters * goalPace(runner.goalSeconds))
-  if (first.courseMeters === RACE_METERS || timesGoal(start) < FAR_OFF) return null
+/** The wave that a first sighting fits much better than the runner's own start, if there is one. */
+export function betterWave(atlas: Atlas, runner: Runner, first: Checkpoint): Wave | null {
+  const onGoal = first.courseMeters * goalPace(runner.goalSeconds)
+  const misfit = (start: Instant): number =>
+    start < first.seenAt ? Math.abs(Math.log((first.seenAt - start) / onGoal)) : Infinity
+  const own = misfit(startOf(atlas, runner))
+  if (first.courseMeters === RACE_METERS || own < Math.log(FAR_OFF)) return null
 
-  const misfit = (from: Instant): number => Math.abs(Math.log(timesGoal(from)))
-  const later = atlas
-    .waves(runner.raceYear)
-    .filter(({ startTime }) => startTime > start && startTime < first.seenAt)
-  const best = minBy(later, ({ startTime }) => misfit(startTime))
-  return best && misfit(best.startTime) < misfit(start) / 2 ? best : null
+  const best = minBy(atlas.waves(runner.raceYear), ({ startTime }) => misfit(startTime))
+  return best && misfit(best.startTime) < Math.min(own / 2, Math.log(HOPELESS)) ? best : null
 }
 
 export function refusalOf(
@@ -107,7 +107,7 @@ export function reviewSighting(
     replaces,
     conflicts: others.filter((other) => other !== replaces && !kept.includes(other)),
     // An elapsed time is the same from any start, so it says nothing about the wave.
-    laterWave:
+    otherWave:
       kept.length === 0 && entry !== 'elapsed' ? betterWave(atlas, runner, candidate) : null,
     oddPace:
       oddPaceBetween(before[before.length - 1] ?? start, candidate) ??

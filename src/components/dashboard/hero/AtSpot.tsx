@@ -33,7 +33,11 @@ export function AtSpot({
         onPress={() => actions.sawThemAt(spot)}
       />
       <Row wrap justify="between" style={styles.links}>
-        <TextLink icon={EyeOff} label="I missed them" onPress={() => actions.missedThemAt(spot)} />
+        <TextLink
+          icon={EyeOff}
+          label="I missed them"
+          onPress={() => actions.missedThemAt(target)}
+        />
         <TextLink
           tone="quiet"
           icon={MapPin}

@@ -17,7 +17,7 @@ export interface HeroAnswers {
   cancelTrip: () => void
   arriveAt: (spot: Spot) => void
   sawThemAt: (spot: Spot) => void
-  missedThemAt: (spot: Spot) => void
+  missedThemAt: (move: Move) => void
 }
 
 export interface HeroProps<Kind extends Hero['kind']> {
