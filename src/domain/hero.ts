@@ -13,6 +13,8 @@ export type Target = SpotPlan & Move
 export interface NextMove extends Move {
   /** A chosen stop whose leave time comes before the watch window here is over. */
   onlyIfSeen: boolean
+  /** What the card will show if the window ends with no sighting. */
+  ifUnseen: Move | null
 }
 
 export type Hero =
@@ -55,12 +57,15 @@ function nextMoveFrom(
     .filter(({ spot }) => spot.order > held.spot.order)
     .map((target) => startingFrom(atlas, origin, target, runner, settings))
   const { watchFrom, watchUntil } = held.passing
+  const [ifUnseen = null] = preferChosen(
+    later.filter(({ journey }) => journey.leaveBy >= watchUntil),
+  )
   const next =
     later.find(({ chosen, journey }) => chosen && isInTime(journey, Math.max(now, watchFrom))) ??
-    later.find(({ journey }) => journey.leaveBy >= watchUntil)
+    ifUnseen
   if (!next) return null
   const { spot, passing, journey } = next
-  return { spot, passing, journey, onlyIfSeen: journey.leaveBy < watchUntil }
+  return { spot, passing, journey, onlyIfSeen: next !== ifUnseen, ifUnseen }
 }
 
 function slippedBefore(next: Target | undefined, ahead: Target[]): Target | null {

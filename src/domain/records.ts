@@ -92,8 +92,8 @@ export const notificationSchema = z.object({
   runnerId: id,
   kind: z.enum(['leave', 'finish']),
   fireAt: instant,
-  /** The leave time that it announces. */
-  leaveBy: z.optional(instant),
+  /** The leave time, or the start of the finish range, that it announces. */
+  dueAt: z.optional(instant),
 })
 
 /** What the spectator asks of "Plan my day". Kept, so that a repaired plan honors it too. */

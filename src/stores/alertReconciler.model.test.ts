@@ -112,7 +112,7 @@ function withFreshIds(moves) {
   })
 }
 
-const leaveTimeIn = ({ title }) => at(/\d\d:\d\d/.exec(title)?.[0] ?? '0:00')
+const timeAnnounced = ({ title, body }) => at(/\d\d:\d\d/.exec(title + body)[0])
 const essentials = (alerts) =>
   alerts.map(({ id, fireAt, title, body }) => `${id} ${fireAt} ${title} ${body}`).sort()
 
@@ -144,7 +144,7 @@ it('ends with the wanted alerts pending, and fires none twice, in 1,000 sequence
 
       const { told } = phone
       const repeats = (alert, earlier) =>
-        earlier.id === alert.id && leaveTimeIn(alert) - leaveTimeIn(earlier) < NEW_TRIP_GAP
+        earlier.id === alert.id && timeAnnounced(alert) - timeAnnounced(earlier) < NEW_TRIP_GAP
       const isAmong = (alerts, alert) => alerts.some((earlier) => repeats(alert, earlier))
       expect(told.filter((alert, index) => isAmong(told.slice(0, index), alert))).toEqual([])
 

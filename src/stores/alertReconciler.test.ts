@@ -218,3 +218,26 @@ it('holds the soonest 64 of 100, and tops them up as they fire', async () => {
   expect(lines(phone.notifier.scheduled)).toEqual(Array(50).fill(FINISH))
   expect(phone.notifier.mostHeld).toBe(64)
 })
+
+it('holds a due leave alert until an old position has been checked', async () => {
+  vi.useFakeTimers({ now: at('10:03') })
+  const whereabouts = { fix: { ...world.station('home'), at: at('8:00') } }
+  const phone = new AlertPhone(world, someData({ runners: [ana], whereabouts }))
+  phone.locationStatus = 'searching'
+  await phone.restart()
+  const leaveAlerts = () => phone.data.notifications.filter(({ kind }) => kind === 'leave')
+  expect(leaveAlerts()).toEqual([])
+  phone.locationStatus = 'on'
+  await phone.recalculateAt(at('10:03:02'))
+  expect(leaveAlerts()).toMatchObject([{ fireAt: at('10:03:02') }])
+})
+
+it('announces the finish again for a runner who turns out to be far behind', async () => {
+  const phone = await phoneAt(at('13:09'))
+  await phone.recalculateAt(at('13:12'))
+  expect(phone.notifier.scheduled).toEqual([])
+  await save(phone, (data) =>
+    withSightings(data, [aSighting('35000', '13:12', { runnerId: 'ana' })]),
+  )
+  expect(lines(phone.notifier.scheduled)).toContain('14:00 Ana should be finishing')
+})

@@ -30,7 +30,7 @@ export function AlertBanner({ onOpen }: { onOpen: (runnerId: string) => void }):
   const isCramped = useIsCramped()
   const { banners, dismiss } = useAlertBanners()
   // A finish can wait, and a train cannot.
-  const alert = banners.find(({ leaveBy }) => leaveBy) ?? banners[0]
+  const alert = banners.find(({ kind }) => kind === 'leave') ?? banners[0]
   const more = useMoreWords(banners.filter((other) => other !== alert))
   useAnnouncement(alert && `${alert.title}. ${alert.body} ${more}`)
   if (!alert) return null

@@ -54,7 +54,12 @@ function cardWatch(
   { first, later, freeAt }: Stays,
   plan: RunnerPlan,
 ): Watch | undefined {
-  const { runner } = plan
+  const { runner, hero } = plan
+  if ('nextMove' in hero && hero.nextMove?.onlyIfSeen && hero.target.spot === first.origin.spot) {
+    // Whoever misses the runner and pockets the phone must still be told to move on.
+    const hasOthersToSee = later.some(({ watches }) => othersOf(watches, runner).length > 0)
+    if (!hasOthersToSee && hero.nextMove.ifUnseen) return { ...hero.nextMove.ifUnseen, runner }
+  }
   const move = moveOnCard(plan.hero)
   const ahead = watchesAhead(plan)
   const isChosen = ahead.some(({ spot, chosen }) => chosen && spot === move?.spot)
@@ -125,5 +130,7 @@ export function departuresOf(
     const misses = missedBy(watch, stayAt(stays, watch.journey.leaveBy), stays)
     return [{ ...watch, fireAt: fireAt(stays.first, watch), alsoSees: [], misses }]
   })
-  return [...toStops, ...onCards]
+  const isOnACard = ({ runner, spot }: Departure): boolean =>
+    onCards.some((each) => each.runner === runner && each.spot === spot)
+  return [...toStops.filter((each) => !isOnACard(each)), ...onCards]
 }

@@ -3,16 +3,16 @@
 import type { ScheduledNotification, UserData } from '../records'
 import { MINUTE, type Instant } from '../time'
 
-/** A leave time this much later than the one announced is a new trip, and no longer jitter. */
+/** A time this much later than the one announced is news, and no longer jitter. */
 export const NEW_TRIP_GAP = 15 * MINUTE
 
 export function hasFired(
   ledger: UserData['notifications'],
-  { id, leaveBy }: ScheduledNotification,
+  { id, dueAt }: ScheduledNotification,
   now: Instant,
 ): boolean {
   const isSameTrip = (entry: ScheduledNotification): boolean =>
-    !leaveBy || !entry.leaveBy || leaveBy - entry.leaveBy < NEW_TRIP_GAP
+    !dueAt || !entry.dueAt || dueAt - entry.dueAt < NEW_TRIP_GAP
   return ledger.some((entry) => entry.id === id && entry.fireAt <= now && isSameTrip(entry))
 }
 
@@ -24,8 +24,8 @@ export function withoutEntryAfter(data: UserData, id: string, after: Instant): U
 
 /** Replaces the entry that has not fired. A runner who has since been deleted gets none. */
 export function withEntry(data: UserData, alert: ScheduledNotification, now: Instant): UserData {
-  const { id, runnerId, kind, fireAt, leaveBy } = alert
+  const { id, runnerId, kind, fireAt, dueAt } = alert
   if (!data.runners.some((runner) => runner.id === runnerId)) return data
   const others = withoutEntryAfter(data, id, now).notifications
-  return { ...data, notifications: [...others, { id, runnerId, kind, fireAt, leaveBy }] }
+  return { ...data, notifications: [...others, { id, runnerId, kind, fireAt, dueAt }] }
 }

@@ -28,7 +28,7 @@ const isSame = (a: PendingAlert, b: PendingAlert): boolean =>
 
 /** With `renew`, alerts that look right are set again too. */
 export function nextSteps(
-  { alerts, awaitsLocation }: WantedAlerts,
+  { alerts, awaitsLocation, isUnconfirmed }: WantedAlerts,
   { pending, listedAt, capacity }: SystemState,
   ledger: UserData['notifications'],
   now: Instant,
@@ -54,7 +54,9 @@ export function nextSteps(
   const added = ahead
     .filter(({ id }) => !held.has(id))
     .slice(0, Math.max(0, capacity - pending.length))
-  const due = owed.filter((alert) => isDue(alert) && !booked.has(alert.id))
+  const due = owed.filter(
+    (alert) => isDue(alert) && !booked.has(alert.id) && !(isUnconfirmed && alert.kind === 'leave'),
+  )
 
   const cancel = (id: string): Step => {
     const heldFor = held.get(id)?.fireAt ?? Infinity

@@ -51,7 +51,7 @@ describe('the leave alert', () => {
   it("waits for its own runner's window, and names whom leaving would miss", () => {
     const data = withCheckIn(someData({ runners: [maya, ben] }), 'bay-ridge', at('10:00'))
     const [hers, his] = leaves(data, '10:05')
-    expect(hers).toMatchObject({ fireAt: at('10:31'), leaveBy: at('10:33') })
+    expect(hers).toMatchObject({ fireAt: at('10:31'), dueAt: at('10:33') })
     expect(hers.body).toMatch(/^If you leave, you may miss Ben\. Maya is due at Long Island City/)
     expect(his.body).not.toContain('miss')
   })
@@ -61,7 +61,7 @@ describe('the leave alert', () => {
     const onTheWay = withHeading(data, 'maya', planOf(data, at('9:10')).hero.target, at('9:10'))
     for (const clock of ['9:12', '9:50']) {
       const his = leaves(onTheWay, clock).find(({ runnerId }) => runnerId === 'ben')
-      expect(his.leaveBy).toBeGreaterThanOrEqual(onTheWay.whereabouts.heading.dueAt)
+      expect(his.dueAt).toBeGreaterThanOrEqual(onTheWay.whereabouts.heading.dueAt)
       expect(his.body).toMatch(/miss Maya\..* at Bay Ridge Av\.$/)
     }
   })
@@ -75,7 +75,7 @@ describe('the leave alert', () => {
       const data = withCheckIn(someData({ stops, settings: { leadMinutes } }), spotId, now)
       const { kind, target, nextMove } = planOf(data, now).hero
       const alerts = alertsOf('leave', data, now)
-      const leaveByFor = ({ spot }) => alerts.find(({ id }) => id.endsWith(`:${spot.id}`))?.leaveBy
+      const leaveByFor = ({ spot }) => alerts.find(({ id }) => id.endsWith(`:${spot.id}`))?.dueAt
 
       expect(new Set(alerts.map(({ id }) => id)).size).toBe(alerts.length)
       if (kind === 'leave') expect(leaveByFor(target)).toBe(target.journey.leaveBy)
@@ -83,6 +83,8 @@ describe('the leave alert', () => {
       expect(alerts.filter(({ fireAt }) => fireAt < target.passing.watchUntil)).toEqual([])
       if (!nextMove) return
       expect(leaveByFor(nextMove)).toBe(nextMove.onlyIfSeen ? undefined : nextMove.journey.leaveBy)
+      const { ifUnseen } = nextMove
+      if (ifUnseen) expect(leaveByFor(ifUnseen)).toBe(ifUnseen.journey.leaveBy)
       onlyIfSeen += Number(nextMove.onlyIfSeen)
     }
     const anyDay = [fc.constantFrom(...spotIds), fc.subarray(spotIds), fc.nat(30), fc.nat(240)]

@@ -20,6 +20,8 @@ export interface WantedAlerts {
   alerts: RunnerAlert[]
   /** While a first position is being found, nothing can be said about leave alerts. */
   awaitsLocation: boolean
+  /** They count from a position that is being checked, and may call someone off the curb. */
+  isUnconfirmed: boolean
 }
 
 /** Stands in for a runner's id in the test alert. */
@@ -43,7 +45,7 @@ function leaveAlert(atlas: Atlas, departure: Departure, format: Format): RunnerA
     runnerId: runner.id,
     kind: 'leave',
     fireAt,
-    leaveBy: journey.leaveBy,
+    dueAt: journey.leaveBy,
     ...leaveWords(atlas, departure, format),
   }
 }
@@ -52,10 +54,9 @@ function finishAlerts(plan: RunnerPlan, format: Format): RunnerAlert[] {
   const { earliest, latest } = finishRange(plan.progress)
   if (floorMinute(plan.now) > roundMinute(latest)) return []
   const runnerId = plan.runner.id
+  const fireAt = roundMinute(earliest)
   const words = finishWords(plan, format)
-  return [
-    { id: `${runnerId}:finish`, runnerId, kind: 'finish', fireAt: roundMinute(earliest), ...words },
-  ]
+  return [{ id: `${runnerId}:finish`, runnerId, kind: 'finish', fireAt, dueAt: fireAt, ...words }]
 }
 
 /** With no position today and no station picked, an alert from the last position beats none. */
@@ -89,5 +90,6 @@ export function wantedAlerts(
   return {
     alerts: alerts.sort((a, b) => a.fireAt - b.fireAt),
     awaitsLocation: origin.kind === 'none' && origin.reason === 'searching',
+    isUnconfirmed: locationStatus === 'searching' && data.whereabouts.fix !== null,
   }
 }
