@@ -3,6 +3,7 @@ import { NOBODY } from '@/domain/alerts/wanted'
 import { notifier } from '@/services/notifier/notifier'
 import { reconciler } from '@/stores/alertStore'
 import { followRealDay, followRehearsal } from '@/stores/alertTriggers'
+import { closeOverlays } from '@/stores/overlayStore'
 import { useInForeground } from './useInForeground'
 import { useIsRehearsing } from './useRehearsal'
 
@@ -26,7 +27,9 @@ export function useAlertTaps(onOpen: (runnerId: string) => void): void {
   useEffect(
     () =>
       notifier.watchTaps((runnerId) => {
-        if (runnerId && runnerId !== NOBODY) onOpen(runnerId)
+        if (!runnerId || runnerId === NOBODY) return
+        closeOverlays()
+        onOpen(runnerId)
       }),
     [onOpen],
   )

@@ -1,23 +1,26 @@
-import { useId, useLayoutEffect } from 'react'
-import { create } from 'zustand'
+import { useEffectEvent, useId, useLayoutEffect } from 'react'
+import { catchBackButton } from '@/services/backButton'
 import { dismissToast } from '@/stores/feedbackStore'
+import { addOverlay, useOverlayStore } from '@/stores/overlayStore'
 
-/** The open sheets and dialogs, lowest first. */
-const useOverlays = create<{ ids: string[] }>(() => ({ ids: [] }))
-
-/** Counts the caller as an open overlay, and tells whether it is the top one. */
-export function useIsTopOverlay(): boolean {
+/** Counts the caller as an open overlay that Back closes, and tells whether it is the top one. */
+export function useOverlay(onClose: () => void): { isTop: boolean } {
   const id = useId()
+  const close = useEffectEvent(onClose)
   useLayoutEffect(() => {
     // An earlier toast would move over the sheet's Close button, and put its Undo there.
     dismissToast()
-    useOverlays.setState(({ ids }) => ({ ids: [...ids, id] }))
-    return () => useOverlays.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }))
+    const remove = addOverlay({ id, close: () => close() })
+    const releaseBack = catchBackButton(() => close())
+    return () => {
+      remove()
+      releaseBack()
+    }
   }, [id])
-  return useOverlays(({ ids }) => ids.at(-1) === id)
+  return { isTop: useOverlayStore(({ open }) => open.at(-1)?.id === id) }
 }
 
 /** Whether a sheet or a dialog covers the screens. */
 export function useIsCovered(): boolean {
-  return useOverlays(({ ids }) => ids.length > 0)
+  return useOverlayStore(({ open }) => open.length > 0)
 }

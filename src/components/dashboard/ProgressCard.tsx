@@ -24,7 +24,10 @@ export function ProgressCard({
   const { bib } = plan.runner
   return (
     <Card gap="xs" style={styles.card}>
-      <Text variant="label">{positionWords(plan, format)}</Text>
+      <Row wrap justify="between" gap="xs">
+        <Text variant="label">{positionWords(plan, format)}</Text>
+        {!!bib && <Text variant="label">#{bib}</Text>}
+      </Row>
       <CourseRibbon
         spots={plan.spots}
         targetId={targetIdOf(plan)}

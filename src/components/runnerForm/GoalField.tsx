@@ -11,6 +11,7 @@ import {
   Row,
   Stepper,
 } from '@/components/shared'
+import { TIME_KEYBOARD } from '@/constants/platform'
 import { space } from '@/constants/theme'
 import { typeScale } from '@/constants/typeScale'
 import { formatDuration } from '@/domain/format'
@@ -63,8 +64,7 @@ export const GoalField = memo(function GoalField({ control, raceYear }: GoalFiel
             onChangeText={onChange}
             onFocus={() => setTyping(true)}
             onBlur={() => setTyping(false)}
-            // The number pads have no colon.
-            keyboardType="numbers-and-punctuation"
+            keyboardType={TIME_KEYBOARD}
             enterKeyHint="done"
             autoCapitalize="none"
             autoComplete="off"

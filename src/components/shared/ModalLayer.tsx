@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal'
-import { useEffect, useEffectEvent, useId, type ReactNode } from 'react'
-import { BackHandler, Keyboard, StyleSheet } from 'react-native'
+import { useEffect, useId, type ReactNode } from 'react'
+import { Keyboard, StyleSheet } from 'react-native'
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
 import type { ModalLayerProps } from './types'
 
@@ -9,16 +9,7 @@ const FADE_MILLISECONDS = 150
 /** Draws over the whole app. It is no native modal, because iOS presents only one at a time. */
 export function ModalLayer({ label, covered, onClose, children }: ModalLayerProps): ReactNode {
   const id = useId()
-  const close = useEffectEvent(onClose)
-
-  useEffect(() => {
-    Keyboard.dismiss()
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close()
-      return true
-    })
-    return () => back.remove()
-  }, [])
+  useEffect(() => Keyboard.dismiss(), [])
 
   return (
     <Portal>

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { themedStyles } from '@/hooks/useColors'
 import { DOUBLE_TAP_MILLISECONDS } from '@/hooks/useDoubleTapGuard'
-import { useIsTopOverlay } from '@/hooks/useOverlays'
+import { useOverlay } from '@/hooks/useOverlays'
 import { ModalLayer } from './ModalLayer'
 import { Toast } from './Toast'
 import type { ModalLayerProps } from './types'
@@ -10,7 +11,8 @@ import type { ModalLayerProps } from './types'
 /** What sheets and dialogs share: a dimmed backdrop, and closing by a tap on it, Back or Escape. */
 export function Overlay({ label, onClose, children }: Omit<ModalLayerProps, 'covered'>): ReactNode {
   const styles = useStyles()
-  const isTop = useIsTopOverlay()
+  const { isTop } = useOverlay(onClose)
+  useAnnouncement(label)
   const [openedAt] = useState(() => performance.now())
   return (
     <ModalLayer label={label} covered={!isTop} onClose={onClose}>

@@ -1,7 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { clamp } from '@/utils/numbers'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
 import { Text } from './Text'
@@ -30,7 +31,13 @@ export function Stepper({
   onChange,
   children,
 }: StepperProps): ReactNode {
-  const moveBy = (change: number): void => onChange(Math.min(max, Math.max(min, value + change)))
+  const shown = (amount: number): string => (unit ? `${amount} ${unit}` : String(amount))
+  function moveBy(change: number): void {
+    const moved = clamp(value + change, { min, max })
+    onChange(moved)
+    // iOS has no live regions.
+    if (!children) AccessibilityInfo.announceForAccessibility(shown(moved))
+  }
   return (
     <Row role="group" aria-label={label} gap="xs" justify="between">
       <IconButton
@@ -41,7 +48,7 @@ export function Stepper({
       />
       {children ?? (
         <Text variant="strong" align="center" aria-live="polite" style={styles.value}>
-          {unit ? `${value} ${unit}` : value}
+          {shown(value)}
         </Text>
       )}
       <IconButton

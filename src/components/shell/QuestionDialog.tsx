@@ -2,13 +2,11 @@ import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Button, Card, Column, Overlay, Text } from '@/components/shared'
 import { space } from '@/constants/theme'
-import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useOpenQuestion } from '@/hooks/useFeedback'
 
 /** Shows the question that `ask` is waiting on. */
 export function QuestionDialog(): ReactNode {
   const question = useOpenQuestion()
-  useAnnouncement(question?.title)
   if (!question) return null
   const { title, message, choices, settle } = question
   return (
