@@ -129,3 +129,11 @@ describe('the station picker', () => {
     expectText('from 14 St-Union Sq')
   })
 })
+
+test('someone who went to a spot without saying so can name it', async () => {
+  await openDashboard(at('10:18'))
+  await tap(/change starting station/)
+  await tap("I'm already at a spot")
+  await tap('Bay Ridge')
+  expectSentence(/^Stay here: Maya passes Bay Ridge/)
+})

@@ -18,6 +18,7 @@ import { needsFerry } from '@/domain/origin'
 import { searchStations } from '@/domain/stations/stationSearch'
 import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useOriginActions } from '@/hooks/useOriginActions'
+import { SpotCheckIn } from './SpotCheckIn'
 import { StationRow } from './StationRow'
 import { FERRY_ADVICE, FERRY_STATIONS, HUBS } from './suggestions'
 
@@ -58,6 +59,7 @@ function StationPicker({ onDone }: { onDone: () => void }): ReactNode {
         label="Use my location"
         onPress={() => void startFromLocation().then((allowed) => allowed && onDone())}
       />
+      <SpotCheckIn onDone={onDone} />
       <SectionLabel>Popular starting points</SectionLabel>
     </Column>
   )
