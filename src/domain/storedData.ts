@@ -14,7 +14,7 @@ import {
   type UserData,
 } from './records'
 
-export const STORAGE_VERSION = 1
+const STORAGE_VERSION = 1
 
 export interface StoredReading {
   data: UserData

@@ -10,7 +10,7 @@ import {
 } from '@/stores/feedbackStore'
 import { useAnnouncement } from './useAnnouncement'
 
-export type { Action, Answer, Question } from '@/stores/feedbackStore'
+export type { Action } from '@/stores/feedbackStore'
 
 const TIME_TO_NOTICE = 3 * SECOND
 const TIME_TO_ACT = 6 * SECOND

@@ -12,7 +12,7 @@ export function useRunners(): readonly Runner[] {
   return useData(({ runners }) => runners)
 }
 
-export function useRunner(runnerId: string | undefined): Runner | undefined {
+function useRunner(runnerId: string | undefined): Runner | undefined {
   return useData(({ runners }) => runners.find(({ id }) => id === runnerId))
 }
 

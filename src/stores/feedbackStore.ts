@@ -10,7 +10,7 @@ export interface ToastMessage {
   action?: Action
 }
 
-export interface Answer<Value> {
+interface Answer<Value> {
   label: string
   value: Value
   /** Leave it out for a plain outlined button. */

@@ -12,7 +12,6 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: 'accent' | 'ink' | 'outline' | 'danger'
   icon?: LucideIcon
   trailingIcon?: LucideIcon
-  trailingText?: string
   compact?: boolean
   /** Shares the width of a row. */
   grow?: boolean
@@ -24,7 +23,6 @@ export function Button({
   variant = 'accent',
   icon,
   trailingIcon,
-  trailingText,
   compact,
   grow,
   style,
@@ -33,7 +31,7 @@ export function Button({
   const { fill, tone } = useSurface(variant)
   return (
     <Touchable
-      aria-label={trailingText ? `${label}, ${trailingText}` : label}
+      aria-label={label}
       style={[styles.button, !compact && styles.full, fill, grow && styles.grow, style]}
       {...rest}
     >
@@ -41,15 +39,10 @@ export function Button({
       <Text
         variant={compact ? 'control' : 'button'}
         tone={tone}
-        style={trailingIcon || trailingText ? styles.leading : styles.centered}
+        style={trailingIcon ? styles.leading : styles.centered}
       >
         {label}
       </Text>
-      {!!trailingText && (
-        <Text variant="caption" tone={tone} align="right" style={styles.trailing}>
-          {trailingText}
-        </Text>
-      )}
       {trailingIcon && <Icon icon={trailingIcon} tone={tone} />}
     </Touchable>
   )
@@ -69,5 +62,4 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1, flexShrink: 1 },
   centered: { textAlign: 'center' },
   leading: { marginRight: 'auto' },
-  trailing: { maxWidth: '36%' },
 })

@@ -41,6 +41,12 @@ export const WALK_OFF: readonly WalkOffStep[] = [
   },
 ]
 
+export const REUNION_AREA: Fact = {
+  symbol: 'signs',
+  title: 'Family reunion',
+  text: 'West 63rd to 66th Street, between Central Park West and Broadway. Follow the signs.',
+}
+
 export const FINISH_FACTS: readonly Fact[] = [
   {
     symbol: 'eye',
@@ -58,11 +64,7 @@ export const FINISH_FACTS: readonly Fact[] = [
     text: 'About West 66th to 81st Street, as far west as Columbus Avenue.',
     keepAway: true,
   },
-  {
-    symbol: 'signs',
-    title: 'Family reunion',
-    text: 'West 63rd to 66th Street, between Central Park West and Broadway. Follow the signs.',
-  },
+  REUNION_AREA,
   {
     symbol: 'noSignal',
     title: 'Agree on a place beforehand',

@@ -1,12 +1,10 @@
 import BookOpen from 'lucide-react-native/icons/book-open'
 import type { ReactNode } from 'react'
 import { Metric, Text, TextLink, Well } from '@/components/shared'
-import { FINISH_FACTS } from '@/data/guide/finish'
+import { REUNION_AREA } from '@/data/guide/finish'
 import { meetingRange, WALK_OFF_MINUTES } from '@/domain/forecast'
 import type { Progress } from '@/domain/pace'
 import { useFormat } from '@/hooks/useFormat'
-
-const REUNION_AREA = FINISH_FACTS.find(({ title }) => title === 'Family reunion')
 
 /** When and how to meet after the race. */
 export function Reunion({
@@ -23,7 +21,7 @@ export function Reunion({
       <Metric label="Meet them" variant="heading" value={format.range(meetingRange(progress))} />
       <Text variant="caption" tone="quiet">
         The walk out of the park takes them {least} to {most} minutes. Wait in the family reunion
-        area: {REUNION_AREA?.text}
+        area: {REUNION_AREA.text}
       </Text>
       <TextLink tight icon={BookOpen} label="After the finish" onPress={onOpenGuide} />
     </Well>
