@@ -22,7 +22,13 @@ const layerZones = Object.entries(LAYERS).map(([layer, allowed]) => ({
   message: `Imports point one way: ${layer} may use only ${[layer, ...allowed].join(', ')}.`,
 }))
 
-const heavyRoots = ['lucide-react-native', 'date-fns', 'zod'].map((name) => ({
+const heavyRoots = [
+  'lucide-react-native',
+  'date-fns',
+  'zod',
+  '@expo-google-fonts/sora',
+  '@expo-google-fonts/jetbrains-mono',
+].map((name) => ({
   name,
   allowTypeImports: true,
   message: 'The root adds hundreds of kilobytes to the bundle. Import a subpath.',
@@ -55,9 +61,33 @@ const deviceLibraries = {
 }
 
 const frameworks = {
-  group: ['react', 'react-*', 'expo', 'expo-*', 'zustand', '@react-*/*'],
+  group: [
+    'react',
+    'react-*',
+    'expo',
+    'expo-*',
+    'zustand',
+    '@react-*/*',
+    '@gorhom/*',
+    '@shopify/*',
+    '@tanstack/*',
+  ],
   message: 'The domain is plain functions: no React, Expo or stores.',
 }
+
+const hookWork = [
+  { name: 'zustand', message: 'State that outlives a component belongs in a store.' },
+  {
+    name: '@react-navigation/native',
+    importNames: ['useNavigation'],
+    message: 'Only screens navigate. Take a callback.',
+  },
+  {
+    name: 'react-native',
+    importNames: ['AppState', 'BackHandler', 'Linking', 'Platform', 'Share'],
+    message: 'Reach the device through a hook, and put platform differences in a twin.',
+  },
+]
 
 const restrictImports = (files, paths, patterns) => ({
   files,
@@ -99,30 +129,46 @@ export default defineConfig([
           zones: [
             ...layerZones,
             {
-              target: 'src',
+              target: ['src', 'App.tsx'],
               from: ['test', 'e2e', 'dev', 'scripts'],
               message: 'The app ships without its tests and tools.',
             },
+            { target: 'src', from: 'App.tsx', message: 'The root imports the rest.' },
+            { target: 'App.tsx', from: ['src/stores', 'src/services'], message: 'Use a hook.' },
           ],
         },
       ],
     },
   },
-  restrictImports(['src/**/*.{ts,tsx}'], [...heavyRoots, unstyledParts], [deviceLibraries]),
-  restrictImports(['src/components/shared/**/*.{ts,tsx}'], heavyRoots, [deviceLibraries]),
+  restrictImports(
+    ['App.tsx', 'src/**/*.{ts,tsx}'],
+    [...heavyRoots, unstyledParts],
+    [deviceLibraries],
+  ),
+  restrictImports(
+    ['src/{components,screens}/**/*.{ts,tsx}'],
+    [...heavyRoots, ...hookWork, unstyledParts],
+    [deviceLibraries],
+  ),
+  restrictImports(
+    ['src/components/shared/**/*.{ts,tsx}'],
+    [...heavyRoots, ...hookWork],
+    [deviceLibraries],
+  ),
   restrictImports(['src/services/**/*.ts'], heavyRoots, []),
-  restrictImports(['src/{domain,data,utils}/**/*.ts'], heavyRoots, [frameworks]),
+  restrictImports(['src/{domain,data,utils}/**/*.{ts,tsx}'], heavyRoots, [frameworks]),
   {
     files: ['src/{domain,data,utils,components,screens}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     rules: {
-      'no-restricted-properties': [
+      'no-restricted-syntax': [
         'error',
         {
-          object: 'Date',
-          property: 'now',
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
           message: 'Take the time as an argument or from useNow.',
         },
+        { selector: 'ImportExpression', message: 'The import rules cannot see a dynamic import.' },
       ],
     },
   },
