@@ -6,6 +6,7 @@ import { tap, wait } from '../setup/harness'
 import {
   answerLocationWith,
   buttons,
+  expectSentence,
   expectText,
   moveTo,
   openDashboard,
