@@ -25,7 +25,6 @@ const layerZones = Object.entries(LAYERS).map(([layer, allowed]) => ({
 const heavyRoots = [
   'lucide-react-native',
   'date-fns',
-  'zod',
   '@expo-google-fonts/sora',
   '@expo-google-fonts/jetbrains-mono',
 ].map((name) => ({

@@ -1,5 +1,5 @@
 // What the spectator enters. These schemas are the types, and check every record read from storage.
-import * as z from 'zod/mini'
+import * as v from '@badrap/valita'
 import { RACE_METERS } from './pace'
 
 export const LIMITS = {
@@ -15,32 +15,36 @@ export const LIMITS = {
 
 export const BIB_COLORS = ['blue', 'orange', 'pink'] as const
 
-const between = ({ min, max }: { min: number; max: number }): z.ZodMiniNumber<number> =>
-  z.number().check(z.gte(min), z.lte(max))
+const between = ({ min, max }: { min: number; max: number }): v.Type<number> =>
+  v.number().assert((value) => value >= min && value <= max)
 
-const wholeBetween = (limits: { min: number; max: number }): z.ZodMiniNumber<number> =>
-  between(limits).check(z.multipleOf(1))
+const wholeBetween = (limits: { min: number; max: number }): v.Type<number> =>
+  between(limits).assert(Number.isInteger)
 
-const id = z.string().check(z.minLength(1))
+const oneOf = <const T extends string>(values: readonly T[]): v.Type<T> =>
+  v.string().assert((value): value is T => values.includes(value as T))
+
+const text = v.string().assert((value) => value !== '')
+const id = text
 const instant = between({ min: 0, max: Date.UTC(3000, 0) })
 const latLng = { lat: between({ min: -90, max: 90 }), lng: between({ min: -180, max: 180 }) }
 
-export const runnerSchema = z.object({
+export const runnerSchema = v.object({
   id,
-  name: z.string().check(z.minLength(1)),
+  name: text,
   waveId: id,
-  startOverride: z.nullable(instant),
+  startOverride: instant.nullable(),
   goalSeconds: wholeBetween(LIMITS.goalSeconds),
-  bib: z.nullable(z.string()),
+  bib: v.string().nullable(),
   createdAt: instant,
   /** The race that was next when they were added. It does not move when the year turns. */
   raceYear: wholeBetween({ min: 1970, max: 3000 }),
-  bibColor: z.nullable(z.enum(BIB_COLORS)),
+  bibColor: oneOf(BIB_COLORS).nullable(),
   /** What they wear. Empty when not given. */
-  lookFor: z.string(),
+  lookFor: v.string(),
 })
 
-export const sightingSchema = z.object({
+export const sightingSchema = v.object({
   id,
   runnerId: id,
   /** A spot's id or, for an official split, a timing mark's. */
@@ -48,77 +52,77 @@ export const sightingSchema = z.object({
   courseMeters: between({ min: 1, max: RACE_METERS }),
   seenAt: instant,
   /** Set on a split that was typed as time since the start, and so moves with the start. */
-  elapsed: z.optional(z.literal(true)),
+  elapsed: v.literal(true).optional(),
 })
 
-export const settingsSchema = z.object({
+export const settingsSchema = v.object({
   leadMinutes: wholeBetween(LIMITS.leadMinutes),
   bufferMinutes: wholeBetween(LIMITS.bufferMinutes),
-  finishAlert: z.boolean(),
-  onboarded: z.boolean(),
+  finishAlert: v.boolean(),
+  onboarded: v.boolean(),
   /** "Allow for train waits and early runners". */
-  allowances: z.boolean(),
-  units: z.enum(['mi', 'km']),
+  allowances: v.boolean(),
+  units: oneOf(['mi', 'km']),
 })
 
 /** One runner at one spot. */
-export const stopSchema = z.object({ runnerId: id, spotId: id })
+export const stopSchema = v.object({ runnerId: id, spotId: id })
 
 /** "I missed them". It lapses if a new start or split shows that they pass after `passedBy`. */
-export const missSchema = z.extend(stopSchema, { passedBy: instant })
+export const missSchema = stopSchema.extend({ passedBy: instant })
 
-const placeSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('station'), stationId: id }),
-  z.object({ kind: z.literal('spot'), spotId: id }),
-  z.object({ kind: z.literal('location'), ...latLng }),
-])
+const placeSchema = v.union(
+  v.object({ kind: v.literal('station'), stationId: id }),
+  v.object({ kind: v.literal('spot'), spotId: id }),
+  v.object({ kind: v.literal('location'), ...latLng }),
+)
 
 /** The latest clue of each kind to where the one spectator is. */
-export const whereaboutsSchema = z.object({
+export const whereaboutsSchema = v.object({
   /** The phone's position, and when it first came within 200 m of there. */
-  fix: z.nullable(z.object({ ...latLng, at: instant })),
+  fix: v.object({ ...latLng, at: instant }).nullable(),
   /** The spot where they last tapped "I'm here". */
-  checkIn: z.nullable(z.object({ spotId: id, at: instant })),
+  checkIn: v.object({ spotId: id, at: instant }).nullable(),
   /** The trip on which they last tapped "On my way". */
-  heading: z.nullable(
-    z.object({ spotId: id, runnerId: id, from: placeSchema, leftAt: instant, dueAt: instant }),
-  ),
+  heading: v
+    .object({ spotId: id, runnerId: id, from: placeSchema, leftAt: instant, dueAt: instant })
+    .nullable(),
   /** The starting station. One picked while location works holds for that day only. */
-  pick: z.nullable(z.object({ stationId: id, at: instant, thatDayOnly: z.boolean() })),
+  pick: v.object({ stationId: id, at: instant, thatDayOnly: v.boolean() }).nullable(),
 })
 
-export const notificationSchema = z.object({
+export const notificationSchema = v.object({
   id,
   runnerId: id,
-  kind: z.enum(['leave', 'finish']),
+  kind: oneOf(['leave', 'finish']),
   fireAt: instant,
   /** The leave time, or the start of the finish range, that it announces. */
-  dueAt: z.optional(instant),
+  dueAt: instant.optional(),
 })
 
 /** What the spectator asks of "Plan my day". Kept, so that a repaired plan honors it too. */
-export const dayChoicesSchema = z.object({
+export const dayChoicesSchema = v.object({
   /** Whom to plan for, when there are too many runners to plan for all. */
-  runnerIds: z.array(id),
-  maxStops: z.nullable(z.int().check(z.gte(1))),
-  endAtFinish: z.boolean(),
-  stepFree: z.boolean(),
+  runnerIds: v.array(id),
+  maxStops: wholeBetween({ min: 1, max: Infinity }).nullable(),
+  endAtFinish: v.boolean(),
+  stepFree: v.boolean(),
   /** By spot id. */
-  spots: z.record(id, z.enum(['pin', 'skip'])),
+  spots: v.record(oneOf(['pin', 'skip'])),
 })
 
 export type BibColor = (typeof BIB_COLORS)[number]
-export type Runner = z.infer<typeof runnerSchema>
-export type Sighting = z.infer<typeof sightingSchema>
-export type Settings = z.infer<typeof settingsSchema>
+export type Runner = v.Infer<typeof runnerSchema>
+export type Sighting = v.Infer<typeof sightingSchema>
+export type Settings = v.Infer<typeof settingsSchema>
 export type Units = Settings['units']
-export type Stop = z.infer<typeof stopSchema>
-export type Place = z.infer<typeof placeSchema>
-export type Whereabouts = z.infer<typeof whereaboutsSchema>
+export type Stop = v.Infer<typeof stopSchema>
+export type Place = v.Infer<typeof placeSchema>
+export type Whereabouts = v.Infer<typeof whereaboutsSchema>
 export type Fix = NonNullable<Whereabouts['fix']>
 export type Heading = NonNullable<Whereabouts['heading']>
-export type ScheduledNotification = z.infer<typeof notificationSchema>
-export type DayChoices = z.infer<typeof dayChoicesSchema>
+export type ScheduledNotification = v.Infer<typeof notificationSchema>
+export type DayChoices = v.Infer<typeof dayChoicesSchema>
 
 /** Everything that the app keeps. */
 export interface UserData {
@@ -127,7 +131,7 @@ export interface UserData {
   /** The chosen stops. Their order in time follows from the runners' paces. */
   stops: readonly Stop[]
   /** Where the spectator tapped "I missed them". */
-  misses: readonly z.infer<typeof missSchema>[]
+  misses: readonly v.Infer<typeof missSchema>[]
   /** Alerts that were set or have fired, kept so that none fires twice. */
   notifications: readonly ScheduledNotification[]
   settings: Settings

@@ -1,6 +1,6 @@
 // The stored form of the user's data. Each record is checked alone, so a bad one costs only itself.
+import * as v from '@badrap/valita'
 import { parse as parsePartial, Allow } from 'partial-json'
-import * as z from 'zod/mini'
 import {
   dayChoicesSchema,
   FRESH_DATA,
@@ -22,8 +22,8 @@ export interface StoredReading {
   flaw: 'damaged' | 'newer' | null
 }
 
-const anyObject = z.record(z.string(), z.unknown())
-const anyList = z.array(z.unknown())
+const anyObject = v.record()
+const anyList = v.array()
 
 export function toStoredText({ settings, ...records }: UserData): string {
   return JSON.stringify({ version: STORAGE_VERSION, settings, ...records })
@@ -50,19 +50,19 @@ class Salvage {
   }
 
   /** Gives the value in a list, or an empty list. What is absent is not lost. */
-  value<T>(schema: z.ZodMiniType<T>, stored: unknown): T[] {
-    const result = schema.safeParse(stored)
-    if (!result.success && stored !== undefined) this.lostSomething = true
-    return result.success ? [result.data] : []
+  value<T>(schema: v.Type<T>, stored: unknown): T[] {
+    const result = schema.try(stored, { mode: 'strip' })
+    if (!result.ok && stored !== undefined) this.lostSomething = true
+    return result.ok ? [result.value] : []
   }
 
-  list<T>(schema: z.ZodMiniType<T>, stored: unknown): T[] {
+  list<T>(schema: v.Type<T>, stored: unknown): T[] {
     const [items = []] = this.value(anyList, stored)
     return items.flatMap((item) => this.value(schema, item))
   }
 
   members<T extends object>(
-    shape: { [Key in keyof T]: z.ZodMiniType<T[Key]> },
+    shape: { [Key in keyof T]: v.Type<T[Key]> },
     defaults: T,
     stored: unknown,
   ): T {

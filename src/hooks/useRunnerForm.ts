@@ -1,6 +1,6 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema'
+import type { Type } from '@badrap/valita'
 import { useMemo, useState } from 'react'
-import { useForm, type UseFormReturn } from 'react-hook-form'
+import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form'
 import { startHoursFor } from '@/data/startHours'
 import type { Runner } from '@/domain/records'
 import {
@@ -16,12 +16,24 @@ import { useFormat } from './useFormat'
 type Form = UseFormReturn<RunnerEntries, unknown, RunnerDetails>
 export type RunnerControl = Form['control']
 
+function resolverOf(schema: Type<RunnerDetails>): Resolver<RunnerEntries, unknown, RunnerDetails> {
+  return (entries) => {
+    const result = schema.try(entries)
+    if (result.ok) return { values: result.value, errors: {} }
+    const errors = result.issues.map((issue) => [
+      issue.path[0],
+      { type: issue.code, message: 'error' in issue ? issue.error : result.message },
+    ])
+    return { values: {}, errors: Object.fromEntries(errors) }
+  }
+}
+
 /** The form for a runner, or for a new one in the next race. */
 export function useRunnerForm(runner: Runner | undefined): { form: Form; raceYear: number } {
   const format = useFormat()
   const [raceYear] = useState(() => runner?.raceYear ?? nextRaceYear(useClockStore.getState().now))
   const resolver = useMemo(
-    () => standardSchemaResolver(runnerFormSchema(startHoursFor(raceYear), format)),
+    () => resolverOf(runnerFormSchema(startHoursFor(raceYear), format)),
     [raceYear, format],
   )
   const form = useForm({

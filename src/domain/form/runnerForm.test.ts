@@ -9,10 +9,10 @@ import { MINUTE } from '../time'
 
 const schema = runnerFormSchema(startHoursFor(2027), makeFormat({ hour12: true, units: 'mi' }))
 const startError = (startOverride) =>
-  schema.safeParse(entriesOf(aRunner({ startOverride }))).error?.issues[0].message
+  schema.try(entriesOf(aRunner({ startOverride }))).issues?.[0].error
 
 it('needs only a name and a wave of a new runner', () => {
-  const { issues } = schema.safeParse(entriesOf()).error
+  const { issues } = schema.try(entriesOf())
   expect(issues.map(({ path }) => path)).toEqual([['name'], ['waveId']])
 })
 
@@ -66,7 +66,7 @@ it('steps to a goal that can be saved, whatever is typed', () => {
   fc.assert(
     fc.property(fc.oneof(figures, fc.string()), fc.constantFrom('up', 'down'), (typed, way) => {
       const goal = formatDuration(steppedGoal(roughGoal(typed), way))
-      return schema.safeParse({ ...entriesOf(aRunner()), goal }).success
+      return schema.try({ ...entriesOf(aRunner()), goal }).success
     }),
     { numRuns: 1000 },
   )

@@ -1,6 +1,6 @@
 // The runner form's rules: from what was entered to what is stored, and back.
+import * as v from '@badrap/valita'
 import { secondsInHour, secondsInMinute } from 'date-fns/constants'
-import * as z from 'zod/mini'
 import { clamp } from '@/utils/numbers'
 import { plainFigure } from '@/utils/typedText'
 import { readCustomStart, type StartHours } from './customStart'
@@ -44,14 +44,12 @@ export function entriesOf(runner?: RunnerDetails): RunnerEntries {
 }
 
 function readWith<Entry, Value>(
+  entry: v.Type<Entry>,
   read: (entry: Entry) => Reading<Value>,
-): z.ZodMiniType<Awaited<Value>, Entry> {
-  return z.transform((entry: Entry, { issues }) => {
-    const reading = read(entry)
-    if ('value' in reading) return reading.value
-    issues.push({ code: 'custom', message: reading.message, input: entry })
-    return z.NEVER
-  })
+): v.Type<Value> {
+  return entry
+    .map(read)
+    .chain((reading) => ('value' in reading ? v.ok(reading.value) : v.err(reading.message)))
 }
 
 function readWave(waveId: string | null): Reading<string> {
@@ -63,22 +61,19 @@ function readGoalSeconds(typed: string): Reading<number> {
   return reading.kind === 'goal' ? { value: reading.seconds } : reading
 }
 
-export function runnerFormSchema(
-  hours: StartHours,
-  format: Format,
-): z.ZodMiniType<RunnerDetails, RunnerEntries> {
-  return z.pipe(
-    z.object({
-      name: readWith(readName),
-      waveId: readWith(readWave),
-      startOverride: readWith((start: Instant | null) => readCustomStart(start, hours, format)),
-      goal: readWith(readGoalSeconds),
-      bib: readWith(readBib),
-      bibColor: runnerSchema.shape.bibColor,
-      lookFor: readWith(readLookFor),
-    }),
-    z.transform(({ goal, ...details }) => ({ ...details, goalSeconds: goal })),
-  )
+export function runnerFormSchema(hours: StartHours, format: Format): v.Type<RunnerDetails> {
+  const { startOverride, bibColor } = runnerSchema.shape
+  return v
+    .object({
+      name: readWith(v.string(), readName),
+      waveId: readWith(v.string().nullable(), readWave),
+      startOverride: readWith(startOverride, (start) => readCustomStart(start, hours, format)),
+      goal: readWith(v.string(), readGoalSeconds),
+      bib: readWith(v.string(), readBib),
+      bibColor,
+      lookFor: readWith(v.string(), readLookFor),
+    })
+    .map(({ goal, ...details }) => ({ ...details, goalSeconds: goal }))
 }
 
 /** Where the steppers start: the likeliest reading, else the hours of a half-typed goal. */
