@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 import { expectAccessible } from './support/axe'
-import { enlargeText } from './support/largeText'
+import { largeTextSwitch } from './support/largeText'
 import { enter, LONG_NAMES, SCENES } from './support/scenes'
 import { expect, test } from './support/test'
 import { textFaults } from './support/textFaults'
@@ -42,18 +42,15 @@ async function expectWayBack(page: Page): Promise<void> {
 
 for (const [name, scene] of Object.entries(SCENES)) {
   test(`${name}: fits, is accessible in both themes, and has a way back`, async ({ page }) => {
+    const enlargeText = await largeTextSwitch(page)
     await enter(page, scene)
     await expectTextFits(page)
     for (const colorScheme of scene.audited ? [] : (['light', 'dark'] as const)) {
       await page.emulateMedia({ colorScheme })
       await expectAccessible(page)
     }
+    await enlargeText()
+    await test.step('with 200% text', () => expectTextFits(page))
     await expectWayBack(page)
-  })
-
-  test(`${name}: fits with 200% text`, async ({ page }) => {
-    await enlargeText(page)
-    await enter(page, scene)
-    await expectTextFits(page)
   })
 }

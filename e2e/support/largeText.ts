@@ -1,23 +1,25 @@
 import { expect, type Page } from '@playwright/test'
 
 const SCALE = 2
+const APP_BUNDLE = /\/index[-.]/
 
 /**
- * Sets text at 200%, as a phone would. The web build has no text size setting: it reports a font
- * scale of 1 and drops the props that limit scaling, so those are read from React's own tree.
+ * Call it before the page loads. It gives a switch that sets text at 200%, as a phone would, from
+ * the next resize on. The web build has no such setting: it reports a font scale of 1 and drops the
+ * props that limit scaling, so those are read from React's own tree.
  */
-export async function enlargeText(page: Page): Promise<void> {
-  await page.route('**/index-*.js', async (route) => {
+export async function largeTextSwitch(page: Page): Promise<() => Promise<void>> {
+  await page.route(APP_BUNDLE, async (route) => {
     const script = await (await route.fetch()).text()
-    const body = script.replaceAll('fontScale:1', `fontScale:${SCALE}`)
+    const body = script.replaceAll(/fontScale: ?1\b/g, 'fontScale:window.fontScale??1')
     expect(body !== script, 'The bundle states a font scale').toBe(true)
     await route.fulfill({ body, contentType: 'text/javascript' })
   })
-  await page.addInitScript(scaleNewText, SCALE)
+  return () => page.evaluate(scaleText, SCALE)
 }
 
 /** Runs in the page. */
-function scaleNewText(scale: number): void {
+function scaleText(scale: number): void {
   const scaled = new WeakSet<Element>()
 
   function limitOf(element: HTMLElement): number {
@@ -31,7 +33,7 @@ function scaleNewText(scale: number): void {
     return outerText ? limitOf(outerText) : scale
   }
 
-  new MutationObserver(() => {
+  function scaleNewText(): void {
     const texts = document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input')
     const sizes = [...texts]
       .filter((text) => !scaled.has(text))
@@ -44,5 +46,9 @@ function scaleNewText(scale: number): void {
       Object.assign(text.style, size)
       scaled.add(text)
     }
-  }).observe(document, { childList: true, subtree: true })
+  }
+
+  Object.assign(window, { fontScale: scale })
+  scaleNewText()
+  new MutationObserver(scaleNewText).observe(document, { childList: true, subtree: true })
 }
