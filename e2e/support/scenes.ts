@@ -69,6 +69,7 @@ export const SCENES: Record<string, Scene> = {
   'hero, finish area': { path: JONAS, clock: '14:05', shows: 'Head to the finish area' },
   'hero, finished': { path: JONAS, clock: '14:30', data: { sightings: finish }, shows: 'After the finish' },
   'station sheet': { path: MAYA, taps: ['change starting station'], shows: 'Starting station' },
+  'check-in sheet': { path: MAYA, clock: '9:00', taps: ['change starting station', 'already at a spot'], shows: 'Starting station' },
   'spot sheet': { ...seen, taps: ['Change spot'], shows: 'Where are you watching?' },
   'sighting sheet': { ...seen, taps: [/^Edit.*Bay Ridge/], shows: 'Edit sighting' },
   'split sheet': { ...seen, taps: ['Add a split', 'Save split'], shows: 'Save split' },
