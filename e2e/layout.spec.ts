@@ -54,3 +54,14 @@ for (const [name, scene] of Object.entries(SCENES)) {
     await expectWayBack(page)
   })
 }
+
+for (const opener of ['Delete all data', 'Starting station']) {
+  test(`the browser's Back closes "${opener}"`, async ({ page }) => {
+    await enter(page, { path: '/', shows: 'days to go' })
+    await page.getByRole('tab', { name: 'Settings' }).click()
+    await page.getByRole('button', { name: opener }).click()
+    await expect(page.getByRole('dialog')).toBeVisible()
+    await page.goBack()
+    await expect(page.getByRole('dialog')).toBeHidden()
+  })
+}

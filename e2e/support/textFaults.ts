@@ -1,6 +1,7 @@
 /**
- * Runs in the page, and names each word of the top layer that spills out of its box, is cut off,
- * lies on another word, or cannot be scrolled clear of the tab bar. Only a name may end in "…".
+ * Runs in the page, and names each word of the top layer that spills out of its box, is cut off or
+ * broken in two, lies on another word, or cannot be scrolled clear of the tab bar. Only a name may
+ * end in "…", and only a name or a web address may break.
  */
 export function textFaults(names: readonly string[]): string[] {
   const SLACK = 2
@@ -53,11 +54,13 @@ export function textFaults(names: readonly string[]): string[] {
     if (!text || !element?.checkVisibility({ opacityProperty: true })) continue
     const isClamped = getComputedStyle(element).webkitLineClamp !== 'none'
     if (element.closest('svg') || (isClamped && names.includes(text))) continue
-    for (const { 0: word, index } of text.matchAll(/[\w:]+/g)) {
+    for (const { 0: word, index } of text.matchAll(/\w+(:\d+)*/g)) {
       const range = new Range()
       range.setStart(node, index)
       range.setEnd(node, index + word.length)
       const pieces = [...range.getClientRects()].filter(({ width }) => width > 0)
+      const mayBreak = names.some((name) => name.includes(word)) || text.includes('.org')
+      if (pieces.length > 1 && !mayBreak) faults.add(`Broken in two: ${word}`)
       for (const box of pieces) check(word, box, element)
     }
   }

@@ -1,7 +1,10 @@
 import { useEffectEvent, useId, useLayoutEffect } from 'react'
 import { catchBackButton } from '@/services/backButton'
 import { dismissToast } from '@/stores/feedbackStore'
-import { addOverlay, useOverlayStore } from '@/stores/overlayStore'
+import { addOverlay, closeOverlays, useOverlayStore } from '@/stores/overlayStore'
+
+/** For a navigator's screens. A browser's Back leaves one even while a sheet or dialog is open. */
+export const OVERLAY_LISTENERS = { blur: closeOverlays }
 
 /** Counts the caller as an open overlay that Back closes, and tells whether it is the top one. */
 export function useOverlay(onClose: () => void): { isTop: boolean } {

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useMemo, type ReactNode } from 'react'
 import { palettes, type Scheme } from '@/constants/theme'
 import { useScheme } from '@/hooks/useColors'
+import { OVERLAY_LISTENERS } from '@/hooks/useOverlays'
 import { AboutScreen } from '@/screens/AboutScreen'
 import { DashboardScreen } from '@/screens/DashboardScreen'
 import { DayPlanScreen } from '@/screens/DayPlanScreen'
@@ -44,7 +45,7 @@ export function RootNavigator({ onboarded, startAtHome }: RootNavigatorProps): R
       initialState={startAtHome ? HOME : undefined}
       documentTitle={DOCUMENT_TITLE}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenListeners={OVERLAY_LISTENERS} screenOptions={{ headerShown: false }}>
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -9,6 +9,7 @@ import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
 import { enableScreens, screensEnabled } from 'react-native-screens'
 import { useIsWide } from '@/hooks/useIsWide'
+import { OVERLAY_LISTENERS } from '@/hooks/useOverlays'
 import { RaceInfoScreen } from '@/screens/RaceInfoScreen'
 import { RunnersScreen } from '@/screens/RunnersScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
@@ -30,6 +31,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={(props) => (isWide ? <SideTabBar {...props} /> : <PillTabBar {...props} />)}
+      screenListeners={OVERLAY_LISTENERS}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Runners" component={RunnersScreen} options={tabOptions('Runners', Users)} />

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list'
 import { createContext, memo, useContext, type ReactNode } from 'react'
-import { useWindowDimensions } from 'react-native'
 import { Column } from '@/components/shared'
 import type { Spot } from '@/domain/atlas'
 import type { RunnerPlan } from '@/domain/plan'
 import type { Sighting } from '@/domain/records'
 import { useContentStyle } from '@/hooks/useContentStyle'
 import { useFormat } from '@/hooks/useFormat'
+import { useTextRoom } from '@/hooks/useTextRoom'
 import { ListHeading } from './ListHeading'
 import { passingWords, spectatorWords, targetIdOf } from './planWords'
 import { SpotRow } from './SpotRow'
@@ -54,7 +54,7 @@ const Rows = memo(function Rows({
   onEdit,
 }: Omit<SpotListProps, 'children'>): ReactNode {
   const format = useFormat()
-  const { width, fontScale } = useWindowDimensions()
+  const stacked = useTextRoom() < ROOMY_WIDTH
   return (
     <FlashList
       data={plan?.spots}
@@ -77,7 +77,7 @@ const Rows = memo(function Rows({
             note={spectatorWords(item, format)}
             isTarget={item.spot.id === targetIdOf(plan)}
             isLast={index === plan.spots.length - 1}
-            stacked={width / fontScale < ROOMY_WIDTH}
+            stacked={stacked}
             onOpen={onOpen}
             onEdit={onEdit}
           />

@@ -7,6 +7,9 @@ import type { Spot } from '@/domain/atlas'
 import { themedStyles } from '@/hooks/useColors'
 import { SpotAction, type SpotActionProps } from './SpotAction'
 
+/** The most that the longest name can grow and stay whole on the narrowest phone. */
+const NAME_SCALE_LIMIT = 1.7
+
 interface SpotRowProps extends SpotActionProps {
   passing: string
   note: string | undefined
@@ -48,7 +51,11 @@ export const SpotRow = memo(function SpotRow({
           <NumberDot number={spot.order} variant={state === 'seen' ? 'check' : unseenDot} />
           <View style={[styles.body, !stacked && styles.row]}>
             <View style={!stacked && styles.words}>
-              <Text variant="strong" tone={isGone ? 'quiet' : 'text'}>
+              <Text
+                variant="strong"
+                tone={isGone ? 'quiet' : 'text'}
+                maxFontSizeMultiplier={NAME_SCALE_LIMIT}
+              >
                 {spot.name}
               </Text>
               <Text variant="caption" tone="quiet">

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { memo, type ReactNode } from 'react'
 import { Avatar, Card, Column, Icon, Row, Text } from '@/components/shared'
+import { scaleLimits } from '@/constants/typeScale'
 import { atlas } from '@/data/atlas'
 import { startOf, waveOf } from '@/domain/forecast'
 import { formatDuration } from '@/domain/format'
@@ -36,7 +37,9 @@ export const RunnerCard = memo(function RunnerCard({
         <Row gap="sm">
           <Avatar name={runner.name} index={index} />
           <Column grow>
-            <Text variant="heading">{runner.name}</Text>
+            <Text variant="heading" maxFontSizeMultiplier={scaleLimits.title}>
+              {runner.name}
+            </Text>
             <Text variant="caption" tone="quiet">
               {facts.map((fact) => fact.replaceAll(' ', '\u00a0')).join(' · ')}
             </Text>

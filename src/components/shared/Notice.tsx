@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { radius, space } from '@/constants/theme'
+import { scaleLimits } from '@/constants/typeScale'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import type { Action } from '@/hooks/useFeedback'
 import { Icon } from './Icon'
@@ -44,17 +45,18 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const { fill, tone } = useSurface(VARIANTS[variant].surface)
   useAnnouncement(alert ? [title, message].filter(Boolean).join('. ') : undefined)
+  const scaleLimit = bar ? scaleLimits.title : undefined
   return (
     <Row role={alert ? 'alert' : undefined} style={[styles.notice, fill, bar && styles.bar]}>
       <Icon icon={icon} tone={tone} />
       <Row grow wrap gap="sm">
         <View style={styles.words}>
           {!!title && (
-            <Text variant="control" tone={tone}>
+            <Text variant="control" tone={tone} maxFontSizeMultiplier={scaleLimit}>
               {title}
             </Text>
           )}
-          <Text variant="caption" tone={tone}>
+          <Text variant="caption" tone={tone} maxFontSizeMultiplier={scaleLimit}>
             {message}
           </Text>
         </View>

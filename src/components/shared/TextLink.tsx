@@ -41,6 +41,6 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
-  tight: { marginVertical: -space.md },
+  tight: { marginVertical: -space.md, paddingVertical: space.md },
   underlined: { textDecorationLine: 'underline' },
 })

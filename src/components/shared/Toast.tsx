@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FLOATING_SHADOW, space } from '@/constants/theme'
+import { scaleLimits } from '@/constants/typeScale'
 import { useTallestBottomBar } from '@/hooks/useBottomBars'
 import { themedStyles } from '@/hooks/useColors'
 import { useFeedback, useShownToast } from '@/hooks/useFeedback'
@@ -21,7 +22,7 @@ export function Toast({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
     <View role="status" style={[styles.region, { [edge]: offset + space.md }]}>
       {toast && (
         <View style={styles.pill}>
-          <Text variant="caption" tone="onGlass">
+          <Text variant="caption" tone="onGlass" maxFontSizeMultiplier={scaleLimits.title}>
             {toast.message}
           </Text>
           {action && (

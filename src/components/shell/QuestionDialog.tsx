@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Button, Card, Column, Overlay, Text } from '@/components/shared'
 import { space } from '@/constants/theme'
+import { scaleLimits } from '@/constants/typeScale'
 import { useOpenQuestion } from '@/hooks/useFeedback'
 
 /** Shows the question that `ask` is waiting on. */
@@ -14,10 +15,14 @@ export function QuestionDialog(): ReactNode {
       <Card flush style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Column gap="sm">
-            <Text variant="heading" role="heading">
+            <Text variant="heading" role="heading" maxFontSizeMultiplier={scaleLimits.title}>
               {title}
             </Text>
-            {!!message && <Text tone="quiet">{message}</Text>}
+            {!!message && (
+              <Text tone="quiet" maxFontSizeMultiplier={scaleLimits.title}>
+                {message}
+              </Text>
+            )}
           </Column>
           <Column gap="sm">
             {choices.map(({ label, tone }, index) => (

@@ -45,7 +45,7 @@ export function OnTheWay({ plan, hero, actions }: HeroProps<'on-the-way'>): Reac
       )}
       <Row wrap gap="sm">
         <Button grow icon={MapPinCheck} label="I'm here" onPress={() => actions.arriveAt(spot)} />
-        <Button variant="outline" label="Cancel trip" onPress={actions.cancelTrip} />
+        <Button grow variant="outline" label="Cancel trip" onPress={actions.cancelTrip} />
       </Row>
       <WayThere move={target} bibColor={runner.bibColor} />
       {nextMove && <NextMoveRow move={nextMove} onOpen={actions.openSpot} />}
