@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import type { ReactNode } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
+import { TAB_ROLE } from '@/constants/platform'
 import { Text, Touchable } from '@/components/shared'
 import { useColors } from '@/hooks/useColors'
 
@@ -34,7 +35,7 @@ export function TabButtons({
     return (
       <Touchable
         key={key}
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={focused}
         onPress={open}
         style={[style, focused && { backgroundColor: colors.accent }]}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { ScrollView } from 'react-native'
+import { TAB_ROLE } from '@/constants/platform'
 import { navigationRef } from '@/navigation/routes'
 import { tap, wait } from '../setup/harness'
 import { openGuide } from '../support/guide'
@@ -26,12 +27,12 @@ const scrollTo = (y) =>
 const jumps = () =>
   jest.mocked(ScrollView.prototype.scrollTo).mock.calls.flatMap(([{ y }]) => y ?? [])
 const currentChip = () =>
-  within(screen.getByLabelText('Sections')).getByRole('tab', { selected: true })
+  within(screen.getByLabelText('Sections')).getByRole(TAB_ROLE, { selected: true })
 
 it("jumps to a chip's section, and keeps that chip lit on the way", async () => {
   await openGuide()
   layOut()
-  await tap('Bronx', 'tab')
+  await tap('Bronx', TAB_ROLE)
   expect(jumps()).toEqual([4000])
   scrollTo(2500)
   expect(currentChip()).toHaveTextContent('Bronx')

@@ -50,6 +50,13 @@ describe("a spot on the phone's own map", () => {
     expect(metersBetween(exit, spot.walkPath[0])).toBeLessThan(2)
   })
 
+  it('gives way to the drawn map when its tiles do not load', () => {
+    show(spotMap('east-harlem'))
+    fireEvent.press(screen.getByText('Not loading? Use the offline map'))
+    expect(propsOf('MapView')).toEqual([])
+    expect(wordsIn()).toContain('E 110th St')
+  })
+
   it('turns to the street grid, follows the theme and leaves gestures to the scroll view', () => {
     show(<SchemeContext value="dark">{spotMap('east-harlem')}</SchemeContext>)
     expect(propsOf('MapView')).toMatchObject([

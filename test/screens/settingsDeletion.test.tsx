@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen } from '@testing-library/react-native'
+import { TAB_ROLE } from '@/constants/platform'
 import { FRESH_DATA } from '@/domain/records'
 import { MINUTE } from '@/domain/time'
 import { storage } from '@/services/storage'
@@ -71,16 +72,16 @@ it('starts over at Runners, not at Settings', async () => {
   await openSettings()
   await deleteAll()
   for (const name of ['Get started', 'Not now', 'Not now']) await tap(name)
-  expect(screen.getByRole('tab', { selected: true })).toHaveTextContent('Runners')
+  expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveTextContent('Runners')
 })
 
 it('cannot delete or change real data in a rehearsal', async () => {
   await openSettings(someData(), Date.parse('2027-10-30T12:00-04:00'))
   const before = await storage.read()
   await tap('Rehearse race day')
-  expect(screen.getByRole('tab', { selected: true })).toHaveTextContent('Runners')
+  expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveTextContent('Runners')
 
-  await tap('Settings', 'tab')
+  await tap('Settings', TAB_ROLE)
   await tap('Increase safety buffer')
   expect(screen.getByText('End the rehearsal first.')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Delete all data' })).toBeNull()

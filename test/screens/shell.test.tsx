@@ -1,5 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native'
 import { screen } from '@testing-library/react-native'
+import { TAB_ROLE } from '@/constants/platform'
 import { FRESH_DATA } from '@/domain/records'
 import { linking } from '@/navigation/linking'
 import { navigationRef } from '@/navigation/routes'
@@ -24,8 +25,8 @@ it('opens a fresh install on the welcome screen', async () => {
 
 it('moves between the tabs', async () => {
   await launchApp({ data })
-  expect(screen.getByRole('tab', { selected: true })).toHaveTextContent('Runners')
-  await tap('Race info', 'tab')
+  expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveTextContent('Runners')
+  await tap('Race info', TAB_ROLE)
   expect(navigationRef.getCurrentRoute().name).toBe('RaceInfo')
 })
 
@@ -44,7 +45,7 @@ it('leads from a crash back to Runners, with the data intact', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {})
   await launchApp({ data, route: ['About'] })
   await tap('Back to Runners')
-  expect(screen.getByRole('tab', { selected: true })).toHaveTextContent('Runners')
+  expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveTextContent('Runners')
   expect(currentData().settings).toEqual(data.settings)
   logged.mockRestore()
 })

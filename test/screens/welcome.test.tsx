@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 import * as Location from 'expo-location'
 import * as Notifications from 'expo-notifications'
 import { BackHandler } from 'react-native'
+import { TAB_ROLE } from '@/constants/platform'
 import { fromStoredText } from '@/domain/storedData'
 import { storage } from '@/services/storage'
 import { launchApp, tap, wait } from '../setup/harness'
@@ -21,7 +22,7 @@ async function tapThrough(...buttons: string[]) {
 }
 
 async function expectEmptyRunners() {
-  expect(screen.getByRole('tab', { selected: true })).toHaveTextContent('Runners')
+  expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveTextContent('Runners')
   expect(screen.getByText("Add the runner you're cheering for")).toBeOnTheScreen()
   expect((await saved()).settings.onboarded).toBe(true)
 }

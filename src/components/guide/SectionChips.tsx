@@ -1,6 +1,7 @@
 import { useEffect, useState, useRef, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
+import { TAB_ROLE } from '@/constants/platform'
 import { Chip } from '@/components/shared'
 import { space } from '@/constants/theme'
 import { SECTIONS } from '@/data/guide/sections'
@@ -33,7 +34,7 @@ export function SectionChips({ current, onChoose }: SectionChipsProps): ReactNod
           {SECTIONS.map(({ id, label }, index) => (
             <Chip
               key={id}
-              role="tab"
+              role={TAB_ROLE}
               label={label}
               selected={index === current}
               aria-selected={index === current}

@@ -12,7 +12,7 @@ import { project, type Projection } from '@/domain/map/projection'
 import { SceneMap } from './SceneMap'
 import { useMapColors } from './useMapColors'
 
-export interface RunnerOnMap {
+interface RunnerOnMap {
   id: string
   name: string
   colorIndex: number

@@ -1,3 +1,3 @@
-export { CourseMap, type RunnerOnMap } from './CourseMap'
+export { CourseMap } from './CourseMap'
 export { BronxChangeMap, FinishMap } from './GuideMaps'
 export { SpotMap } from './SpotMap'

@@ -55,7 +55,7 @@ export function RunnerForm({
             name="name"
             label="Name"
             variant="large"
-            placeholder="Who's running?"
+            placeholder="Their name"
             autoFocus={!runner}
             autoCapitalize="words"
             autoCorrect={false}
@@ -75,7 +75,7 @@ export function RunnerForm({
               name="lookFor"
               label="Look for"
               optional
-              placeholder="What they'll wear"
+              placeholder="What they wear"
             />
           )}
         </View>

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react'
 import type { TextInput } from 'react-native'
+import { TIME_KEYBOARD } from '@/constants/platform'
 import { Button, ChoiceGroup, FieldFrame, Input, type Choice } from '@/components/shared'
 import { atlas } from '@/data/atlas'
 import { readSplitEntry, splitEntryOf, type SplitEntry } from '@/domain/sightings/splitEntry'
@@ -27,7 +28,7 @@ const AS_TYPED = {
   autoCapitalize: 'none',
   autoComplete: 'off',
   autoCorrect: false,
-  keyboardType: 'numbers-and-punctuation',
+  keyboardType: TIME_KEYBOARD,
 } as const
 
 export interface UnsavedSplit {

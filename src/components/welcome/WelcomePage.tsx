@@ -12,6 +12,7 @@ import {
   Text,
   Wordmark,
 } from '@/components/shared'
+import { PAGE_TAB_INDEX } from '@/constants/platform'
 import { radius, space } from '@/constants/theme'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { themedStyles } from '@/hooks/useColors'
@@ -67,7 +68,7 @@ export function WelcomePage({
       }
     >
       {/* Nothing else here takes focus, and a keyboard needs it to scroll. */}
-      <Column tabIndex={0} gap="lg" style={[styles.narrow, styles.body]}>
+      <Column tabIndex={PAGE_TAB_INDEX} gap="lg" style={[styles.narrow, styles.body]}>
         <Card flush>{picture}</Card>
         <Column gap="sm">
           <Text variant="title" role="heading">
