@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest'
 import { at } from '../../test/support/raceDay'
-import { formatDuration, formatList, formatMinutes, makeFormat } from './format'
+import { formatRaceTime, formatList, formatMinutes, makeFormat } from './format'
 
 const american = makeFormat({ hour12: true, units: 'mi' })
 const metric = makeFormat({ hour12: false, units: 'km' })
@@ -33,7 +33,7 @@ it('writes distances in the chosen units', () => {
 })
 
 it('writes lengths of time and lists', () => {
-  expect([14_700, 14_399, 14_399.6].map(formatDuration)).toEqual(['4:05', '3:59:59', '4:00'])
+  expect([14_700, 14_399, 14_399.6].map(formatRaceTime)).toEqual(['4:05', '3:59:59', '4:00'])
   expect([18, 120, 846].map(formatMinutes)).toEqual(['18 min', '2 h', '14 h 6 min'])
   expect(formatList(['D'], 'or')).toBe('D')
   expect(formatList(['D', 'N', 'R'], 'or')).toBe('D, N or R')

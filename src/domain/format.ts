@@ -14,7 +14,7 @@ const twoDigits = (value: number): string => String(value).padStart(2, '0')
 const sixties = (count: number): string => `${Math.floor(count / 60)}:${twoDigits(count % 60)}`
 
 /** "4:05", or "3:59:59" when there are seconds. */
-export function formatDuration(seconds: number): string {
+export function formatRaceTime(seconds: number): string {
   const whole = Math.round(seconds)
   const hoursAndMinutes = sixties(Math.floor(whole / 60))
   return whole % 60 === 0 ? hoursAndMinutes : `${hoursAndMinutes}:${twoDigits(whole % 60)}`

@@ -1,4 +1,5 @@
 // The one travel rule: how to get from an origin to a spot, and the minute to leave.
+import { present } from '@/utils/lists'
 import type { Atlas, Spot } from './atlas'
 import type { Passing } from './forecast'
 import { countCrossings, metersBetween } from './geo'
@@ -6,7 +7,6 @@ import { SAME_PLACE_METERS, walkingMinutes, type Origin } from './origin'
 import type { Runner, Settings } from './records'
 import { standPoint } from './sides'
 import { floorMinute, MINUTE, type Instant } from './time'
-import { present } from '@/utils/lists'
 
 /** `minutes` is the whole trip, without the buffer. */
 export type Trip =

@@ -1,7 +1,7 @@
 // The hero card in a few words, for the Runners list.
 import { present } from '@/utils/lists'
 import { finishRange, hasFinished, meetingRange } from './forecast'
-import { formatDate, formatDuration, formatMinutes, type ClockParts, type Format } from './format'
+import { formatDate, formatRaceTime, formatMinutes, type ClockParts, type Format } from './format'
 import type { Target } from './hero'
 import type { RunnerPlan } from './plan'
 import type { SpotPlan } from './spotPlan'
@@ -43,7 +43,7 @@ function finishedSummary({ runner, progress, now }: RunnerPlan, format: Format):
       ? `Meet ${format.range(meetingRange(progress))}`
       : `The ${runner.raceYear} race`,
     timeLabel: wasSeen ? 'Time' : 'Estimate',
-    time: formatDuration((finishedAt - progress.start) / SECOND),
+    time: formatRaceTime((finishedAt - progress.start) / SECOND),
   }
 }
 

@@ -1,8 +1,8 @@
 // The lopsided window around the range that real runners pass in. See docs/watch-window.md.
 import { clamp } from '@/utils/numbers'
 import type { PassRange, Progress } from './pace'
-import { HUMAN_PACE, projectionOf } from './windowFeatures'
 import { MINUTE, type Instant } from './time'
+import { HUMAN_PACE, projectionOf } from './windowFeatures'
 
 /** A bathroom line or a hug costs as much over one mile as over ten, and no split foretells it. */
 const PAUSE = 6 * MINUTE

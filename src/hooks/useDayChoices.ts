@@ -6,7 +6,7 @@ import {
   type SpotChoice,
 } from '@/domain/dayPlan/choices'
 import type { DayChoices, Runner } from '@/domain/records'
-import { currentData, edit, useData } from '@/stores/dataStore'
+import { currentData, edit, useData } from '@/stores/userDataStore'
 import { useEntrants } from './useNextRace'
 
 type Choose = (change: Partial<DayChoices>) => void

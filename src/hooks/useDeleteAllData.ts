@@ -1,5 +1,5 @@
-import { keeper } from '@/stores/dataStore'
 import { ask, clearFeedback, type Question } from '@/stores/feedbackStore'
+import { keeper } from '@/stores/userDataStore'
 import { useIsRehearsing } from './useRehearsal'
 
 const CONFIRMATION: Question<boolean> = {

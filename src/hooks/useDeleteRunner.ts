@@ -2,8 +2,8 @@ import { withoutRunner } from '@/domain/edits/runners'
 import { ofRunner } from '@/domain/forecast'
 import { formatCount, formatList } from '@/domain/format'
 import type { Runner } from '@/domain/records'
-import { currentData, edit } from '@/stores/dataStore'
 import { ask, toast } from '@/stores/feedbackStore'
+import { currentData, edit } from '@/stores/userDataStore'
 
 async function deleteRunner({ id, name }: Runner): Promise<boolean> {
   const { length } = ofRunner(currentData().sightings, id)

@@ -3,8 +3,8 @@ import { atlas } from '@/data/atlas'
 import { followedPlan, type FollowedPlan } from '@/domain/dayPlan/followedPlan'
 import { chosenStopsOf, type Itinerary } from '@/domain/dayPlan/itinerary'
 import type { Stop } from '@/domain/records'
-import { currentData, edit } from '@/stores/dataStore'
 import { toast } from '@/stores/feedbackStore'
+import { currentData, edit } from '@/stores/userDataStore'
 import { useRunners, useSituation } from './usePlan'
 
 /** The chosen stops that are still ahead, or null when there are none. */

@@ -2,8 +2,8 @@ import { useMemo } from 'react'
 import { makeFormat, type Format } from '@/domain/format'
 import { MINUTE, newYorkOffset } from '@/domain/time'
 import { useClockStore } from '@/stores/clockStore'
-import { useData } from '@/stores/dataStore'
 import { useDeviceStore } from '@/stores/deviceStore'
+import { useData } from '@/stores/userDataStore'
 
 export function useFormat(): Format {
   const hour12 = useDeviceStore((device) => device.hour12)

@@ -6,8 +6,8 @@ import type { LocationStatus } from '@/domain/situation'
 import { SECOND } from '@/domain/time'
 import { locator } from '@/services/location/locator'
 import type { Permission } from '@/services/permission'
-import { keeper } from '@/stores/dataStore'
 import { useDeviceStore } from '@/stores/deviceStore'
+import { keeper } from '@/stores/userDataStore'
 import { useInForeground } from './useInForeground'
 
 export type { Permission }

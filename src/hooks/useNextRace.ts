@@ -2,13 +2,13 @@ import { useMemo } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { atlas } from '@/data/atlas'
 import { entrantsOf, type Entrant } from '@/domain/entrants'
-import { raceCountdown, type RaceCountdown } from '@/domain/guide/raceCountdown'
+import { nextRaceOf, type NextRace } from '@/domain/guide/nextRace'
 import { useClockStore } from '@/stores/clockStore'
-import { useData } from '@/stores/dataStore'
+import { useData } from '@/stores/userDataStore'
 
 /** Changes by the day, so the minute's tick draws nothing again. */
-export function useNextRace(): RaceCountdown {
-  return useClockStore(useShallow(({ now }) => raceCountdown(now)))
+export function useNextRace(): NextRace {
+  return useClockStore(useShallow(({ now }) => nextRaceOf(now)))
 }
 
 /** The user's runners in the next race. Those of a past race stay in theirs. */

@@ -2,8 +2,8 @@ import { atlas } from '@/data/atlas'
 import type { Station } from '@/domain/atlas'
 import { withTripRerouted } from '@/domain/edits/reroute'
 import { withLocationPreferred, withPickedStation } from '@/domain/edits/whereabouts'
-import { edit } from '@/stores/dataStore'
 import { toast } from '@/stores/feedbackStore'
+import { edit } from '@/stores/userDataStore'
 import { useLocationAccess } from './useLocation'
 
 interface OriginActions {

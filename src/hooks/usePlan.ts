@@ -4,8 +4,8 @@ import { atlas } from '@/data/atlas'
 import { planRunner, type RunnerPlan } from '@/domain/plan'
 import type { Runner } from '@/domain/records'
 import { situationOf, type Situation } from '@/domain/situation'
-import { useData } from '@/stores/dataStore'
 import { useDeviceStore } from '@/stores/deviceStore'
+import { useData } from '@/stores/userDataStore'
 import { useNow } from './useClock'
 
 export function useRunners(): readonly Runner[] {

@@ -2,13 +2,13 @@ import type { Type } from '@badrap/valita'
 import { useMemo, useState } from 'react'
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form'
 import { startHoursFor } from '@/data/startHours'
-import type { Runner } from '@/domain/records'
 import {
   entriesOf,
   runnerFormSchema,
   type RunnerDetails,
   type RunnerEntries,
 } from '@/domain/form/runnerForm'
+import type { Runner } from '@/domain/records'
 import { nextRaceYear } from '@/domain/time'
 import { useClockStore } from '@/stores/clockStore'
 import { useFormat } from './useFormat'

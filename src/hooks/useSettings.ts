@@ -1,5 +1,5 @@
 import type { Settings } from '@/domain/records'
-import { edit, useData } from '@/stores/dataStore'
+import { edit, useData } from '@/stores/userDataStore'
 
 function change(changes: Partial<Settings>): void {
   edit((data) => ({ ...data, settings: { ...data.settings, ...changes } }))

@@ -4,7 +4,7 @@ import { ofRunner } from '@/domain/forecast'
 import { byCourseOrder } from '@/domain/pace'
 import type { Sighting } from '@/domain/records'
 import { isSplit } from '@/domain/sightings/timingMarks'
-import { useData } from '@/stores/dataStore'
+import { useData } from '@/stores/userDataStore'
 
 /** A runner's official splits, in course order. */
 export function useSightingSplits(runnerId: string): Sighting[] {

@@ -1,5 +1,5 @@
 import type { Station } from '@/domain/atlas'
-import { useData } from '@/stores/dataStore'
+import { useData } from '@/stores/userDataStore'
 import { useSituation } from './usePlan'
 
 export type StartingPoint =

@@ -1,8 +1,8 @@
 import type { Spot } from '@/domain/atlas'
 import { withoutStopsOf, withStopChosen } from '@/domain/edits/stops'
 import { ofRunner } from '@/domain/forecast'
-import { currentData, edit } from '@/stores/dataStore'
 import { toast } from '@/stores/feedbackStore'
+import { currentData, edit } from '@/stores/userDataStore'
 
 interface StopActions {
   chooseStop: (runnerId: string, spot: Spot, chosen: boolean) => void

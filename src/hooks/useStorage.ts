@@ -2,7 +2,7 @@ import { useEffect } from 'react'
 import { useStore } from 'zustand'
 import { watchOtherTabs } from '@/services/otherTabs'
 import type { StorageProblem } from '@/stores/dataKeeper'
-import { keeper } from '@/stores/dataStore'
+import { keeper } from '@/stores/userDataStore'
 
 export type { StorageProblem }
 

@@ -2,8 +2,8 @@ import type { Spot } from '@/domain/atlas'
 import { withMiss, withoutMiss } from '@/domain/edits/stops'
 import { withCheckIn, withHeading, withoutHeading } from '@/domain/edits/whereabouts'
 import type { Move } from '@/domain/journey'
-import { currentData, edit } from '@/stores/dataStore'
 import { toast } from '@/stores/feedbackStore'
+import { currentData, edit } from '@/stores/userDataStore'
 
 interface TripActions {
   /** "On my way". */

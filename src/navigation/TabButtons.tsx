@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import type { ReactNode } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
-import { TAB_ROLE } from '@/constants/platform'
 import { Text, Touchable } from '@/components/shared'
+import { TAB_ROLE } from '@/constants/platform'
 import { useColors } from '@/hooks/useColors'
 
 /** The most that three labels can grow and still share the narrowest phone. */

@@ -7,8 +7,8 @@ import { LeaveTimeSection } from '@/components/settings/LeaveTimeSection'
 import { PermissionSection } from '@/components/settings/PermissionSection'
 import { UnitSection } from '@/components/settings/UnitSection'
 import { Notice, Screen, ScreenHeader } from '@/components/shared'
-import { useIsRehearsing } from '@/hooks/useRehearsal'
 import { useAfterPaint } from '@/hooks/useAfterPaint'
+import { useIsRehearsing } from '@/hooks/useRehearsal'
 import { useAppNavigation } from '@/navigation/routes'
 
 export function SettingsScreen(): ReactNode {

@@ -11,8 +11,8 @@ import {
   Tips,
 } from '@/components/spot'
 import { stationById } from '@/data/stations'
-import type { RunnerPlan } from '@/domain/plan'
 import { runnerNote } from '@/domain/directions/runnerNote'
+import type { RunnerPlan } from '@/domain/plan'
 import type { SpotPlan } from '@/domain/spotPlan'
 import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useFormat } from '@/hooks/useFormat'

@@ -8,8 +8,8 @@ import type { Instant } from '@/domain/time'
 import { notifier } from '@/services/notifier/notifier'
 import { AlertReconciler, type AlertState } from './alertReconciler'
 import { isRehearsing, useClockStore } from './clockStore'
-import { currentData, edit, keeper } from './dataStore'
 import { useDeviceStore } from './deviceStore'
+import { currentData, edit, keeper } from './userDataStore'
 
 const wanted = (data: UserData, now: Instant): WantedAlerts =>
   wantedAlerts(atlas, data, now, useDeviceStore.getState())

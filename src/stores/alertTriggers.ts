@@ -4,8 +4,8 @@ import { MINUTE } from '@/domain/time'
 import { reconciler, rehearseAlerts } from './alertStore'
 import { useClockStore } from './clockStore'
 import type { DataState } from './dataKeeper'
-import { keeper, useData } from './dataStore'
 import { useDeviceStore } from './deviceStore'
+import { keeper, useData } from './userDataStore'
 
 /** Milliseconds for the screen to answer a tap before any alert is worked out. */
 export const PAINT_FIRST = 200

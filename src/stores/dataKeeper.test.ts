@@ -1,9 +1,9 @@
 import fc from 'fast-check'
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
-import { aRunner, aSighting, someData } from '../../test/support/raceDay'
 import { withRunner } from '@/domain/edits/runners'
 import { FRESH_DATA } from '@/domain/records'
 import { fromStoredText, toStoredText } from '@/domain/storedData'
+import { aRunner, aSighting, someData } from '../../test/support/raceDay'
 import { DataKeeper } from './dataKeeper'
 
 const saved = someData({ sightings: [aSighting('bay-ridge', '10:19')] })

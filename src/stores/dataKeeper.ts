@@ -1,8 +1,8 @@
 // Keeps the user's data and its stored copy in step, without ever writing over what was not read.
+import { createStore, type StoreApi } from 'zustand/vanilla'
 import { FRESH_DATA, type UserData } from '@/domain/records'
 import { fromStoredText, toStoredText } from '@/domain/storedData'
 import type { storage as deviceStorage } from '@/services/storage'
-import { createStore, type StoreApi } from 'zustand/vanilla'
 
 export type StorageProblem = 'read-failed' | 'damaged' | 'newer' | 'save-failed'
 

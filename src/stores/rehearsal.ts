@@ -4,9 +4,9 @@ import { situationOf } from '@/domain/situation'
 import type { Instant } from '@/domain/time'
 import { clamp } from '@/utils/numbers'
 import { isRehearsing, tick, useClockStore } from './clockStore'
-import { currentData, keeper, useData } from './dataStore'
 import { useDeviceStore } from './deviceStore'
 import { clearFeedback } from './feedbackStore'
+import { currentData, keeper, useData } from './userDataStore'
 
 export function startRehearsal(): void {
   const now = tick()

@@ -4,7 +4,7 @@ import { TAB_ROLE } from '@/constants/platform'
 import { FRESH_DATA } from '@/domain/records'
 import { linking } from '@/navigation/linking'
 import { navigationRef } from '@/navigation/routes'
-import { currentData } from '@/stores/dataStore'
+import { currentData } from '@/stores/userDataStore'
 import { launchApp, tap } from '../setup/harness'
 
 jest.mock('@/screens/AboutScreen', () => ({

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { notificationAsync } from 'expo-haptics'
 import { DAY, MINUTE } from '@/domain/time'
-import { currentData } from '@/stores/dataStore'
+import { currentData } from '@/stores/userDataStore'
 import { launchApp, pickTime, tap, wait } from '../setup/harness'
 import { aRunner, aSighting, at, JANUARY, someData } from '../support/raceDay'
 import { expectText, openDashboard, restart, saved, sawThem } from '../support/sightingScreens'

@@ -4,7 +4,7 @@ import { openBrowserAsync } from 'expo-web-browser'
 import { Linking, Platform, Share } from 'react-native'
 import { LINKS } from '@/data/links'
 import { navigationRef } from '@/navigation/routes'
-import { currentData } from '@/stores/dataStore'
+import { currentData } from '@/stores/userDataStore'
 import { launchApp, pickTime, tap } from '../setup/harness'
 import { aRunner, aSighting, at, JANUARY, someData, startingAt } from '../support/raceDay'
 

@@ -9,9 +9,9 @@ import type { Instant } from '@/domain/time'
 import { navigationRef, type StackParams } from '@/navigation/routes'
 import { storage } from '@/services/storage'
 import { tick } from '@/stores/clockStore'
-import { keeper } from '@/stores/dataStore'
 import { useDeviceStore } from '@/stores/deviceStore'
 import { endRehearsal } from '@/stores/rehearsal'
+import { keeper } from '@/stores/userDataStore'
 import { App } from '../../App'
 
 interface Launch {

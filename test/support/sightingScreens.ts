@@ -1,5 +1,5 @@
 // What the screen tests of sightings and splits share.
-import { currentData } from '@/stores/dataStore'
+import { currentData } from '@/stores/userDataStore'
 import { tap } from '../setup/harness'
 import { openDashboard as openWithData } from './dashboardScreens'
 import { at, someData } from './raceDay'

@@ -14,7 +14,7 @@ import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard'
 import { useFormat } from '@/hooks/useFormat'
 import { useSightingActions } from '@/hooks/useSightingActions'
 import { useTripActions } from '@/hooks/useTripActions'
-import { HeroCard } from './hero/HeroCard'
+import { NextStepCard } from './hero/NextStepCard'
 import type { HeroAnswers, HeroLinks } from './hero/types'
 import { paceWords } from './planWords'
 import { SpotList } from './SpotList'
@@ -75,7 +75,7 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
       >
         <SpotList plan={settled} onOpen={links.openSpot} onEdit={editSighting}>
           <FollowedPlanNotice runnerId={runner.id} onOpenPlan={links.openDayPlan} />
-          <HeroCard plan={plan} actions={actions} />
+          <NextStepCard plan={plan} actions={actions} />
           {settled && <UnderTheHero plan={settled} onAddSplit={addSplit} onEdit={editSighting} />}
         </SpotList>
       </Screen>

@@ -1,7 +1,7 @@
 // What the dashboard says of a plan, outside the hero card.
 import { atlas } from '@/data/atlas'
 import { finishRange, hasFinished, waveOf } from '@/domain/forecast'
-import { formatDuration, type Format } from '@/domain/format'
+import { formatRaceTime, type Format } from '@/domain/format'
 import { estimatedMeters, passedAt, RACE_METERS, type Progress } from '@/domain/pace'
 import type { RunnerPlan } from '@/domain/plan'
 import type { SpotPlan } from '@/domain/spotPlan'
@@ -17,7 +17,7 @@ export function paceWords({ runner, progress }: RunnerPlan, format: Format): str
   const start = runner.startOverride
     ? `Start ${format.clock(progress.start)}`
     : waveOf(atlas, runner).label
-  const goal = `${start} · goal ${formatDuration(runner.goalSeconds)}`
+  const goal = `${start} · goal ${formatRaceTime(runner.goalSeconds)}`
   if (hasFinished(progress)) return goal
   return progress.checkpoints.length > 0
     ? `Real pace ${pace} · finish ${format.rangeParts(finishRange(progress)).time}`

@@ -2,7 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import Users from 'lucide-react-native/icons/users'
 import { useState, type ReactNode } from 'react'
-import { OriginLink } from '@/components/dashboard/hero/OriginLink'
+import { OriginLink } from '@/components/origin/OriginLink'
 import {
   Button,
   ChoiceGroup,
@@ -19,8 +19,8 @@ import { useDayChoices } from '@/hooks/useDayChoices'
 import { useFollowActions } from '@/hooks/useFollowedPlan'
 import { useShownPlan, type PlanView } from '@/hooks/useShownPlan'
 import { ChoicesSheet } from './ChoicesSheet'
-import { LostStops } from './FollowedPlanNotice'
 import { DayPlanHeader } from './DayPlanHeader'
+import { LostStops } from './FollowedPlanNotice'
 import { PlanNotices } from './PlanNotices'
 import { PlanSummary } from './PlanSummary'
 import { ShareSheet } from './ShareSheet'

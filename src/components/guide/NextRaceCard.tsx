@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import { Card, Column, CountdownRing, Row, Text } from '@/components/shared'
 import { formatCount, formatDate } from '@/domain/format'
 import { hourText } from '@/domain/guide/hourText'
-import type { RaceCountdown } from '@/domain/guide/raceCountdown'
+import type { NextRace } from '@/domain/guide/nextRace'
 import { onRaceDay } from '@/domain/time'
 import { useFormat, useIsAwayFromNewYork } from '@/hooks/useFormat'
 import { useNextRace } from '@/hooks/useNextRace'
@@ -11,7 +11,7 @@ import { useIsCramped } from '@/hooks/useTextRoom'
 
 const CLOCKS_GO_BACK = { hour: 2, minute: 0 }
 
-const CLOCK_CHANGE: Record<RaceCountdown['clockChange'], (hour: string) => string> = {
+const CLOCK_CHANGE: Record<NextRace['clockChange'], (hour: string) => string> = {
   'that day': (hour) => `Clocks go back at ${hour} that day`,
   tonight: (hour) => `Clocks go back at ${hour} tonight`,
   done: (hour) => `Clocks went back at ${hour} today`,

@@ -14,14 +14,14 @@ import {
 import { TIME_KEYBOARD } from '@/constants/platform'
 import { space } from '@/constants/theme'
 import { typeScale } from '@/constants/typeScale'
-import { formatDuration } from '@/domain/format'
 import { readGoal } from '@/domain/form/goalText'
-import { LIMITS } from '@/domain/records'
 import { COMMON_GOALS, roughGoal, steppedGoal } from '@/domain/form/runnerForm'
+import { formatRaceTime } from '@/domain/format'
+import { LIMITS } from '@/domain/records'
 import type { RunnerControl } from '@/hooks/useRunnerForm'
 import { GoalPreview } from './GoalPreview'
 
-const PRESETS = COMMON_GOALS.map((value) => ({ value, label: formatDuration(value) }))
+const PRESETS = COMMON_GOALS.map((value) => ({ value, label: formatRaceTime(value) }))
 
 interface GoalFieldProps {
   control: RunnerControl
@@ -41,8 +41,8 @@ export const GoalField = memo(function GoalField({ control, raceYear }: GoalFiel
   const isWrong = reading.kind !== 'goal' && (isSubmitted || !isTyping)
 
   function choose(seconds: number): void {
-    onChange(formatDuration(seconds))
-    AccessibilityInfo.announceForAccessibility(`Goal ${formatDuration(seconds)}`)
+    onChange(formatRaceTime(seconds))
+    AccessibilityInfo.announceForAccessibility(`Goal ${formatRaceTime(seconds)}`)
   }
 
   return (
@@ -93,7 +93,7 @@ export const GoalField = memo(function GoalField({ control, raceYear }: GoalFiel
                 key={seconds}
                 grow
                 variant="ink"
-                label={`Use ${formatDuration(seconds)}`}
+                label={`Use ${formatRaceTime(seconds)}`}
                 onPress={() => choose(seconds)}
               />
             ))}

@@ -4,7 +4,7 @@ import { Avatar, Card, Column, Icon, Row, Text } from '@/components/shared'
 import { scaleLimits } from '@/constants/typeScale'
 import { atlas } from '@/data/atlas'
 import { startOf, waveOf } from '@/domain/forecast'
-import { formatDuration } from '@/domain/format'
+import { formatRaceTime } from '@/domain/format'
 import type { Runner } from '@/domain/records'
 import type { RunnerSummary } from '@/domain/runnerSummary'
 import { useDeleteRunner } from '@/hooks/useDeleteRunner'
@@ -29,7 +29,7 @@ export const RunnerCard = memo(function RunnerCard({
   const facts = [
     waveOf(atlas, runner).label,
     format.clock(startOf(atlas, runner)),
-    `goal ${formatDuration(runner.goalSeconds)}`,
+    `goal ${formatRaceTime(runner.goalSeconds)}`,
   ]
   return (
     <SwipeToDelete onPress={() => onOpen(runner.id)} onDelete={() => deleteRunner(runner)}>

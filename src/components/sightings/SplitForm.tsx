@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react'
 import type { TextInput } from 'react-native'
-import { TIME_KEYBOARD } from '@/constants/platform'
 import { Button, ChoiceGroup, FieldFrame, Input, type Choice } from '@/components/shared'
+import { TIME_KEYBOARD } from '@/constants/platform'
 import { atlas } from '@/data/atlas'
 import { readSplitEntry, splitEntryOf, type SplitEntry } from '@/domain/sightings/splitEntry'
 import { isPlainlyClockTime, type TimeKind } from '@/domain/sightings/splitTimeText'

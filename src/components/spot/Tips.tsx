@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native'
 import { GroupedCard, SectionLabel, Text } from '@/components/shared'
 import { space } from '@/constants/theme'
 import type { Spot } from '@/domain/atlas'
-import type { BibColor } from '@/domain/records'
 import { tipsFor } from '@/domain/directions/sideWords'
+import type { BibColor } from '@/domain/records'
 
 export function Tips({ spot, bibColor }: { spot: Spot; bibColor: BibColor | null }): ReactNode {
   return (

@@ -1,6 +1,6 @@
 // An alert must be enough on its own, on a lock screen.
-import { firstTrain, legsOf } from '../directions/steps'
 import type { Atlas } from '../atlas'
+import { firstTrain, legsOf } from '../directions/steps'
 import { finishRange, meetingRange } from '../forecast'
 import { formatCount, formatList, formatMinutes, type Format } from '../format'
 import type { Move } from '../journey'

@@ -1,8 +1,8 @@
 import type { RideLeg } from '../atlas'
-import { formatDate, formatList, formatMinutes, type Format } from '../format'
-import type { Runner } from '../records'
 import { runnerNote } from '../directions/runnerNote'
 import { standingPlace } from '../directions/sideWords'
+import { formatDate, formatList, formatMinutes, type Format } from '../format'
+import type { Runner } from '../records'
 import type { Itinerary, PlannedStop } from './itinerary'
 import { sidesAt } from './words'
 

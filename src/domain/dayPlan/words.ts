@@ -1,7 +1,7 @@
 // The day plan in words, for the screen and for shared text alike.
+import { shortSide } from '../directions/sideWords'
 import { formatCount, formatList, type Format } from '../format'
 import type { DayChoices } from '../records'
-import { shortSide } from '../directions/sideWords'
 import type { Refusal } from './bestPlan'
 import type { LostStop } from './followedPlan'
 import type { Itinerary, PlannedStop } from './itinerary'

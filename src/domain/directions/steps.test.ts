@@ -2,10 +2,10 @@ import { describe, expect, it } from 'vitest'
 import { atlas } from '@/data/atlas'
 import { spotById } from '@/data/spots'
 import { aRunner, at, format } from '../../../test/support/raceDay'
-import { firstTrain, legsOf, stepsFromStation, stepsOf } from './steps'
 import { journeyFor, tripTo } from '../journey'
 import { needsFerry, originAt } from '../origin'
 import { FRESH_DATA } from '../records'
+import { firstTrain, legsOf, stepsFromStation, stepsOf } from './steps'
 
 const station = (stationId) => ({ kind: 'station', stationId })
 const atSpot = (spotId) => ({ kind: 'spot', spotId })

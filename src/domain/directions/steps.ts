@@ -6,8 +6,8 @@ import type { Move } from '../journey'
 import type { Origin } from '../origin'
 import type { BibColor } from '../records'
 import { standPoint } from '../sides'
-import { exitWords, whereToStand } from './sideWords'
 import { nextRaceYear } from '../time'
+import { exitWords, whereToStand } from './sideWords'
 import { walkWords, type Walk } from './walkWords'
 
 export type Step = Instruction &

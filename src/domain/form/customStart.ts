@@ -1,6 +1,6 @@
-import type { Reading } from './fieldText'
 import type { Format } from '../format'
 import { clockTimeOf, MINUTE, onRaceDay, type Instant } from '../time'
+import type { Reading } from './fieldText'
 
 /** Ample time for the last wave's last corral to reach the line. */
 const AFTER_LAST_WAVE = 90 * MINUTE

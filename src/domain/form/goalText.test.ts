@@ -1,11 +1,11 @@
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
-import { formatDuration } from '../format'
+import { formatRaceTime } from '../format'
 import { readGoal } from './goalText'
 
 const read = (typed) => {
   const reading = readGoal(typed)
-  return reading.kind === 'goal' ? formatDuration(reading.seconds) : reading.message
+  return reading.kind === 'goal' ? formatRaceTime(reading.seconds) : reading.message
 }
 
 it.each(
@@ -49,7 +49,7 @@ it('names the limit that a goal breaks', () => {
 it('reads back every goal that it writes', () => {
   fc.assert(
     fc.property(fc.integer({ min: 7200, max: 36_000 }), (seconds) => {
-      expect(readGoal(formatDuration(seconds))).toEqual({ kind: 'goal', seconds })
+      expect(readGoal(formatRaceTime(seconds))).toEqual({ kind: 'goal', seconds })
     }),
   )
 })

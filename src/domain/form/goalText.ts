@@ -1,6 +1,6 @@
-import { durationReadings } from './durationText'
-import { formatDuration } from '../format'
+import { formatRaceTime } from '../format'
 import { LIMITS } from '../records'
+import { durationReadings } from './durationText'
 
 export type GoalReading =
   | { kind: 'goal'; seconds: number }
@@ -14,12 +14,12 @@ export function readGoal(typed: string): GoalReading {
   const [seconds] = choices
 
   if (choices.length > 1) {
-    const message = `Do you mean ${choices.map(formatDuration).join(' or ')}?`
+    const message = `Do you mean ${choices.map(formatRaceTime).join(' or ')}?`
     return { kind: 'ambiguous', choices, message }
   }
   if (seconds !== undefined) return { kind: 'goal', seconds }
   if (readings.length > 0) {
-    const message = `Enter a goal between ${formatDuration(min)} and ${formatDuration(max)}.`
+    const message = `Enter a goal between ${formatRaceTime(min)} and ${formatRaceTime(max)}.`
     return { kind: 'invalid', message }
   }
   const message = /:[6-9]\d/.test(typed)

@@ -2,10 +2,10 @@ import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { startHoursFor } from '@/data/startHours'
 import { aRunner, at } from '../../../test/support/raceDay'
-import { formatDuration, makeFormat } from '../format'
+import { formatRaceTime, makeFormat } from '../format'
 import { BIB_COLORS, LIMITS, runnerSchema } from '../records'
-import { entriesOf, roughGoal, runnerFormSchema, steppedGoal } from './runnerForm'
 import { MINUTE } from '../time'
+import { entriesOf, roughGoal, runnerFormSchema, steppedGoal } from './runnerForm'
 
 const schema = runnerFormSchema(startHoursFor(2027), makeFormat({ hour12: true, units: 'mi' }))
 const startError = (startOverride) =>
@@ -58,14 +58,14 @@ it.each([
   ['12', '10:00', '10:00'],
 ])('steps from %j down to %s and up to %s', (typed, ...goals) => {
   const stepped = ['down', 'up'].map((direction) => steppedGoal(roughGoal(typed), direction))
-  expect(stepped.map(formatDuration)).toEqual(goals)
+  expect(stepped.map(formatRaceTime)).toEqual(goals)
 })
 
 it('steps to a goal that can be saved, whatever is typed', () => {
   const figures = fc.string({ unit: fc.constantFrom(...'0123456789:., hm') })
   fc.assert(
     fc.property(fc.oneof(figures, fc.string()), fc.constantFrom('up', 'down'), (typed, way) => {
-      const goal = formatDuration(steppedGoal(roughGoal(typed), way))
+      const goal = formatRaceTime(steppedGoal(roughGoal(typed), way))
       return schema.try({ ...entriesOf(aRunner()), goal }).success
     }),
     { numRuns: 1000 },

@@ -3,13 +3,13 @@ import * as v from '@badrap/valita'
 import { secondsInHour, secondsInMinute } from 'date-fns/constants'
 import { clamp } from '@/utils/numbers'
 import { plainFigure } from '@/utils/typedText'
+import { formatRaceTime, type Format } from '../format'
+import { LIMITS, runnerSchema, type BibColor, type Runner } from '../records'
+import type { Instant } from '../time'
 import { readCustomStart, type StartHours } from './customStart'
 import { durationReadings } from './durationText'
 import { readBib, readLookFor, readName, type Reading } from './fieldText'
-import { formatDuration, type Format } from '../format'
 import { readGoal } from './goalText'
-import { LIMITS, runnerSchema, type BibColor, type Runner } from '../records'
-import type { Instant } from '../time'
 
 const USUAL_GOAL = 4 * secondsInHour
 const GOAL_STEP = 5 * secondsInMinute
@@ -36,7 +36,7 @@ export function entriesOf(runner?: RunnerDetails): RunnerEntries {
     name: runner?.name ?? '',
     waveId: runner?.waveId ?? null,
     startOverride: runner?.startOverride ?? null,
-    goal: formatDuration(runner?.goalSeconds ?? USUAL_GOAL),
+    goal: formatRaceTime(runner?.goalSeconds ?? USUAL_GOAL),
     bib: runner?.bib ?? '',
     bibColor: runner?.bibColor ?? null,
     lookFor: runner?.lookFor ?? '',

@@ -1,9 +1,9 @@
 import type { CoursePath, Spot, Station } from '../atlas'
 import { sliceCourse } from '../course'
+import { whereToLook } from '../directions/sideWords'
 import { movedBy, type LatLng } from '../geo'
 import { RACE_METERS } from '../pace'
 import type { BibColor } from '../records'
-import { whereToLook } from '../directions/sideWords'
 import { arrowsAlong } from './arrows'
 import { curbsAt, type Curb } from './curbs'
 import {

@@ -2,8 +2,8 @@
 import type { Atlas } from '../atlas'
 import { isSameStart, withoutSightings, type SightingChange } from '../edits/sightings'
 import type { Runner, Sighting, UserData } from '../records'
-import { reviewSighting, type Entry, type SightingReview } from './sightingReview'
 import type { Instant } from '../time'
+import { reviewSighting, type Entry, type SightingReview } from './sightingReview'
 
 /** A spot or a timing mark. */
 interface CoursePlace {

@@ -4,10 +4,10 @@ import { startOf } from '../forecast'
 import { formatList, type Format } from '../format'
 import { goalPace, paceBetween } from '../pace'
 import type { Sighting } from '../records'
+import { MINUTE, type Instant } from '../time'
 import type { SightingDraft } from './sightingDraft'
 import { betterWave, type OddPace, type SightingReview } from './sightingReview'
 import { sightingLabel } from './sightingWords'
-import { MINUTE, type Instant } from '../time'
 import { isSplit, sightingPlaceName } from './timingMarks'
 
 /** The draft as the answer leaves it, or what else to ask for. Null saves nothing. */

@@ -2,12 +2,12 @@
 import type { Atlas } from '../atlas'
 import type { SightingChange } from '../edits/sightings'
 import { hasFinished, startOf, waveOf } from '../forecast'
-import { formatDate, formatDuration, formatMinutes, type Format } from '../format'
+import { formatDate, formatRaceTime, formatMinutes, type Format } from '../format'
 import { minutesBehindGoal, type Progress } from '../pace'
 import type { RunnerPlan } from '../plan'
 import type { Runner, Sighting } from '../records'
-import { refusalOf } from './sightingReview'
 import { isSameDay, SECOND, type Instant } from '../time'
+import { refusalOf } from './sightingReview'
 import { isSplit, sightingPlaceName } from './timingMarks'
 
 /** "Williamsburg sighting" or "10K split". */
@@ -57,7 +57,7 @@ function howItIsGoing(format: Format, progress: Progress): string {
   const { anchor, start, checkpoints, pace } = progress
   if (checkpoints.length === 0) return `Back to goal pace, ${format.pace(pace)}.`
   return hasFinished(progress)
-    ? `Finished in ${formatDuration((anchor.seenAt - start) / SECOND)}, ${againstGoal(progress)}.`
+    ? `Finished in ${formatRaceTime((anchor.seenAt - start) / SECOND)}, ${againstGoal(progress)}.`
     : `Pace ${format.pace(pace)}, ${againstGoal(progress)}.`
 }
 

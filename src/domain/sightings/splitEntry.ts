@@ -1,12 +1,12 @@
 // What the split form's three inputs mean together.
 import type { Atlas } from '../atlas'
-import { formatDuration, type Format } from '../format'
-import { readMark, type MarkReading } from './markText'
+import { formatRaceTime, type Format } from '../format'
 import type { RunnerPlan } from '../plan'
 import type { Sighting } from '../records'
+import { SECOND, type Instant } from '../time'
+import { readMark, type MarkReading } from './markText'
 import { refusalMessage } from './sightingWords'
 import { readSplitTime, type TimeKind, type TimeReading } from './splitTimeText'
-import { SECOND, type Instant } from '../time'
 import { HALF_MARK, sightingPlaceName } from './timingMarks'
 
 export interface SplitEntry {
@@ -23,7 +23,7 @@ const OTHER_KIND: Record<TimeKind, { kind: TimeKind; hint: string }> = {
 export const BLANK_SPLIT: SplitEntry = { mark: '', time: '', timeKind: 'elapsed' }
 
 export function splitEntryOf(atlas: Atlas, split: Sighting, start: Instant): SplitEntry {
-  const time = formatDuration((split.seenAt - start) / SECOND)
+  const time = formatRaceTime((split.seenAt - start) / SECOND)
   return { mark: sightingPlaceName(atlas, split), time, timeKind: 'elapsed' }
 }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { at } from '../../../test/support/raceDay'
-import { formatDuration } from '../format'
+import { formatRaceTime } from '../format'
 import { elapsedInWords } from './sightingWords'
 import { isPlainlyClockTime, readSplitTime } from './splitTimeText'
 import { TIMING_MARKS } from './timingMarks'
@@ -81,7 +81,7 @@ describe('an elapsed time', () => {
       ['1:05|65:00|65', 10_000, '1:05'],
     ]),
   )('reads %j at %i m as %s', (typed, courseMeters, duration) => {
-    expect(formatDuration((read(typed, 'elapsed', { courseMeters }) - start) / 1000)).toBe(duration)
+    expect(formatRaceTime((read(typed, 'elapsed', { courseMeters }) - start) / 1000)).toBe(duration)
   })
 
   it.each(['1:75', '28:75', '1:52:99', '1:5', '1.5', '-1:52', 'fast'])('cannot be %j', (typed) => {
@@ -102,7 +102,7 @@ describe('an elapsed time', () => {
           const onTracker = h > 0 ? `${h}:${two(m)}:${two(s)}` : `${m}:${two(s)}`
           for (const typed of [
             onTracker,
-            formatDuration(seconds),
+            formatRaceTime(seconds),
             elapsedInWords(seconds * 1000),
           ]) {
             expect(read(typed, 'elapsed', { courseMeters, goalSeconds }), typed).toBe(

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Column, Divider, Row, Text } from '@/components/shared'
 import { finishRange, hasFinished } from '@/domain/forecast'
-import { formatDate, formatDuration, formatMinutes } from '@/domain/format'
+import { formatDate, formatRaceTime, formatMinutes } from '@/domain/format'
 import { isRaceDay, minutesUntil, roundMinute, SECOND } from '@/domain/time'
 import { useFormat } from '@/hooks/useFormat'
 import { Headline } from './Headline'
@@ -14,7 +14,7 @@ export function Finished({ plan, actions }: Omit<HeroProps<'finished'>, 'hero'>)
   const { center } = finishRange(progress)
   const isToday = isRaceDay(runner.raceYear, now)
   const day = isToday ? '' : ` on ${formatDate(progress.start)}, ${runner.raceYear}`
-  const time = formatDuration((center - progress.start) / SECOND)
+  const time = formatRaceTime((center - progress.start) / SECOND)
   const estimate = roundMinute(center)
   const seen = plan.spots.flatMap(({ spot, sighting }) => (sighting ? { spot, sighting } : []))
   return (

@@ -12,10 +12,13 @@ import { Leave } from './Leave'
 import { OnTheWay } from './OnTheWay'
 import type { HeroProps } from './types'
 
-type HeroCardProps = Omit<HeroProps<Hero['kind']>, 'hero'>
+type NextStepCardProps = Omit<HeroProps<Hero['kind']>, 'hero'>
 
 /** The one thing to do now for a runner. */
-export const HeroCard = memo(function HeroCard({ plan, actions }: HeroCardProps): ReactNode {
+export const NextStepCard = memo(function NextStepCard({
+  plan,
+  actions,
+}: NextStepCardProps): ReactNode {
   const { warning } = useColors()
   const isAway = useIsAwayFromNewYork()
   const { hero, runner, progress, now } = plan
@@ -33,7 +36,7 @@ export const HeroCard = memo(function HeroCard({ plan, actions }: HeroCardProps)
   )
 })
 
-function HeroBody(props: HeroCardProps): ReactElement {
+function HeroBody(props: NextStepCardProps): ReactElement {
   const { hero } = props.plan
   switch (hero.kind) {
     case 'finished':

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
-import { raceCountdown } from './raceCountdown'
+import { nextRaceOf } from './nextRace'
 
-const countdownAt = (time: string) => raceCountdown(Date.parse(time))
+const countdownAt = (time: string) => nextRaceOf(Date.parse(time))
 
 it.each([
   ['2027-01-07T12:00-05:00', 2027, 304, 'that day'],

@@ -1,6 +1,6 @@
 import { daysUntilRace, nextRaceYear, onRaceDay, type Instant } from '../time'
 
-export interface RaceCountdown {
+export interface NextRace {
   raceYear: number
   /** Calendar days in New York: 1 the night before, and 0 all through race day. */
   days: number
@@ -12,7 +12,7 @@ export interface RaceCountdown {
 /** At 2:00 the clocks go back, and read 1:00 for the second time. */
 const CLOCK_CHANGE = { hour: 1, minute: 0 }
 
-export function raceCountdown(now: Instant): RaceCountdown {
+export function nextRaceOf(now: Instant): NextRace {
   const raceYear = nextRaceYear(now)
   const days = daysUntilRace(raceYear, now)
   const daysSinceLast = -daysUntilRace(raceYear - 1, now)
