@@ -46,6 +46,8 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
   // At a spot, the hero card has the sighting button.
   const needsBar = !isOver && hero.kind !== 'at-spot'
 
+  const bar = useMemo(() => settled && <SightingBar plan={settled} />, [settled])
+
   const actions = useMemo(
     (): HeroLinks & HeroAnswers => ({
       ...links,
@@ -71,7 +73,7 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
             actions={<IconButton icon={Pencil} label="Edit runner" onPress={links.editRunner} />}
           />
         }
-        footer={needsBar && <SightingBar plan={plan} />}
+        footer={needsBar && bar}
       >
         <SpotList plan={settled} onOpen={links.openSpot} onEdit={editSighting}>
           <FollowedPlanNotice runnerId={runner.id} onOpenPlan={links.openDayPlan} />

@@ -4,6 +4,7 @@ import { OriginLink } from '@/components/origin/OriginLink'
 import { Button, Divider, Notice, Row } from '@/components/shared'
 import { WayThere } from '@/components/trip/WayThere'
 import { minutesUntil, roundMinute } from '@/domain/time'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useFormat } from '@/hooks/useFormat'
 import { countdownTo } from './countdown'
 import { Headline } from './Headline'
@@ -14,6 +15,7 @@ import { WatchHeadline } from './WatchHeadline'
 
 export function OnTheWay({ plan, hero, actions }: HeroProps<'on-the-way'>): ReactNode {
   const format = useFormat()
+  const hasPainted = useAfterPaint(true)
   const { runner, now } = plan
   const { target, dueAt, nextMove } = hero
   const { spot, passing, journey } = target
@@ -47,8 +49,8 @@ export function OnTheWay({ plan, hero, actions }: HeroProps<'on-the-way'>): Reac
         <Button grow icon={MapPinCheck} label="I'm here" onPress={() => actions.arriveAt(spot)} />
         <Button grow variant="outline" label="Cancel trip" onPress={actions.cancelTrip} />
       </Row>
-      <WayThere move={target} bibColor={runner.bibColor} />
-      {nextMove && <NextMoveRow move={nextMove} onOpen={actions.openSpot} />}
+      {hasPainted && <WayThere move={target} bibColor={runner.bibColor} />}
+      {hasPainted && nextMove && <NextMoveRow move={nextMove} onOpen={actions.openSpot} />}
     </>
   )
 }
