@@ -15,6 +15,7 @@ import {
 import type { Chance } from '@/domain/dayPlan/day'
 import { choicesWords, planHeadline, stopCountWords } from '@/domain/dayPlan/words'
 import type { Origin } from '@/domain/origin'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useDayChoices } from '@/hooks/useDayChoices'
 import { useFollowActions } from '@/hooks/useFollowedPlan'
 import { useShownPlan, type PlanView } from '@/hooks/useShownPlan'
@@ -54,6 +55,7 @@ export function DayPlan({
   const { view, plan, best, followed, isSearching, canCompare, show } = useShownPlan(choices)
   const { follow, drop } = useFollowActions()
   const [sheet, setSheet] = useState<'choices' | 'share' | null>(null)
+  const hasPainted = useAfterPaint(true)
   const closeSheet = (): void => setSheet(null)
 
   const next = plan?.stops[0]?.chances[0]
@@ -124,7 +126,7 @@ export function DayPlan({
           />
         </GroupedCard>
         {plan === best && <PlanNotices refusals={refusals} stepFree={choices.stepFree} />}
-        {next && (
+        {hasPainted && next && (
           <>
             <Timeline stops={plan.stops} onOpen={openSpot} />
             <Text variant="caption" tone="quiet" align="center">

@@ -65,7 +65,7 @@ export function RunnerForm({
           <StartFields control={control} raceYear={raceYear} />
         </View>
         <View {...section('goal')}>
-          <GoalField control={control} raceYear={raceYear} />
+          {hasPainted && <GoalField control={control} raceYear={raceYear} />}
         </View>
         <View {...section('bib')}>{hasPainted && <BibFields control={control} />}</View>
         <View {...section('lookFor')}>

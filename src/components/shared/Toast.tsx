@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FLOATING_SHADOW, space } from '@/constants/theme'
 import { scaleLimits } from '@/constants/typeScale'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useTallestBottomBar } from '@/hooks/useBottomBars'
 import { themedStyles } from '@/hooks/useColors'
 import { useFeedback, useShownToast } from '@/hooks/useFeedback'
@@ -12,7 +13,9 @@ import { TextLink } from './TextLink'
 /** Shows the current toast: above the footer or tab bar, or at the top while a sheet is open. */
 export function Toast({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
   const styles = useStyles()
-  const toast = useShownToast()
+  const latest = useShownToast()
+  // It waits for the screen to show what it confirms, but leaves at once.
+  const toast = useAfterPaint(latest) === latest ? latest : null
   const { dismissToast } = useFeedback()
   const insets = useSafeAreaInsets()
   const bar = useTallestBottomBar()

@@ -14,7 +14,6 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles()
   const { top, left, right, bottom } = useSafeAreaInsets()
   const isCovered = useIsCovered()
-  useToastLifetime()
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -27,8 +26,15 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
         {children}
         {!isCovered && <Toast edge="bottom" />}
       </Column>
+      <ToastTimer />
     </KeyboardAvoidingView>
   )
+}
+
+/** A component of its own, so that a toast does not render the frame again. */
+function ToastTimer(): null {
+  useToastLifetime()
+  return null
 }
 
 const useStyles = themedStyles((colors) => ({ frame: { flex: 1, backgroundColor: colors.page } }))
