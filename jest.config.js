@@ -11,6 +11,7 @@ const project = (os) => ({
     // The prebuilt file mixes worklet and plain callbacks, which the gesture library rejects.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^@badrap/valita$': require.resolve('@badrap/valita'),
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

@@ -53,6 +53,7 @@ it('deletes nothing on Cancel', async () => {
 it('takes away an Undo that could bring a record back', async () => {
   await openSettings()
   act(() => toast({ message: 'Sighting removed', action: { label: 'Undo', onPress: jest.fn() } }))
+  await wait()
   expect(screen.getByText('Undo')).toBeOnTheScreen()
   await deleteAll()
   expect(screen.queryByText('Undo')).toBeNull()

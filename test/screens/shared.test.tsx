@@ -160,6 +160,7 @@ describe('feedback', () => {
     const onPress = jest.fn()
     renderInShell(<></>)
     act(() => toast({ message: 'Copied' }))
+    await wait()
     expect(screen.getByText('Copied')).toBeOnTheScreen()
     await wait(4 * SECOND)
     expect(screen.queryByText('Copied')).toBeNull()

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { notificationAsync } from 'expo-haptics'
-import { DAY, MINUTE } from '@/domain/time'
+import { DAY, MINUTE, SECOND } from '@/domain/time'
 import { currentData } from '@/stores/userDataStore'
 import { launchApp, pickTime, tap, wait } from '../setup/harness'
 import { aRunner, aSighting, at, JANUARY, someData } from '../support/raceDay'
@@ -59,7 +59,7 @@ describe('one tap', () => {
     await sawThem()
     await sawThem()
     expect(saved()).toEqual({ atlantic: at('10:56') })
-    await wait(MINUTE)
+    await wait(MINUTE + SECOND)
     expectBarToName('Harlem')
   })
 
