@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react'
 import { Dashboard, type DashboardLinks } from '@/components/dashboard/Dashboard'
 import { usePlan } from '@/hooks/usePlan'
+import { useIsRehearsing } from '@/hooks/useRehearsal'
 import { useAppNavigation, useParams } from '@/navigation/routes'
 import { NotFound } from './DeadEnd'
 
@@ -19,5 +20,7 @@ export function DashboardScreen(): ReactNode {
     }),
     [navigation, runnerId],
   )
-  return plan ? <Dashboard key={runnerId} plan={plan} links={links} /> : <NotFound what="runner" />
+  // A rehearsal starts and ends at the top of a fresh dashboard.
+  const key = `${runnerId}:${useIsRehearsing()}`
+  return plan ? <Dashboard key={key} plan={plan} links={links} /> : <NotFound what="runner" />
 }

@@ -34,7 +34,8 @@ export function useAlertStatus(): AlertStatus | null {
         ? turnOn(openApp)
         : {
             ...off,
-            message: 'Keep this page in view, or allow its notifications in your browser.',
+            message:
+              'None will come while this page is hidden or closed. Allow its notifications in your browser.',
           }
     case 'granted':
       if (isStuck) {
