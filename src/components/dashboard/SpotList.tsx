@@ -34,55 +34,58 @@ function Header(): ReactNode {
   return useContext(HeaderContext)
 }
 
-export function SpotList({ children, ...rows }: SpotListProps): ReactNode {
+export function SpotList({ plan, children, ...actions }: SpotListProps): ReactNode {
+  const padding = useContentStyle()
+  if (!plan)
+    return (
+      <Column gap="md" style={padding}>
+        {children}
+      </Column>
+    )
   const header = (
     <Column gap="md">
       {children}
-      {rows.plan && <ListHeading plan={rows.plan} />}
+      <ListHeading plan={plan} />
     </Column>
   )
   return (
     <HeaderContext value={header}>
-      <Rows {...rows} />
+      <Rows plan={plan} {...actions} />
     </HeaderContext>
   )
 }
 
-const Rows = memo(function Rows({
-  plan,
-  onOpen,
-  onEdit,
-}: Omit<SpotListProps, 'children'>): ReactNode {
+type RowsProps = Pick<SpotListProps, 'onOpen' | 'onEdit'> & { plan: RunnerPlan }
+
+const Rows = memo(function Rows({ plan, onOpen, onEdit }: RowsProps): ReactNode {
   const format = useFormat()
   const stacked = useTextRoom() < ROOMY_WIDTH
   return (
     <FlashList
-      data={plan?.spots}
+      data={plan.spots}
       keyExtractor={({ spot }) => spot.id}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       contentContainerStyle={useContentStyle()}
       ListHeaderComponent={Header}
-      renderItem={({ item, index }) =>
-        plan && (
-          <SpotRow
-            runnerId={plan.runner.id}
-            spot={item.spot}
-            state={item.state}
-            sighting={item.sighting}
-            chosen={item.chosen}
-            missed={item.missed}
-            mayBeLate={item.mayBeLate}
-            passing={passingWords(item, plan.progress, format)}
-            note={spectatorWords(item, format)}
-            isTarget={item.spot.id === targetIdOf(plan)}
-            isLast={index === plan.spots.length - 1}
-            stacked={stacked}
-            onOpen={onOpen}
-            onEdit={onEdit}
-          />
-        )
-      }
+      renderItem={({ item, index }) => (
+        <SpotRow
+          runnerId={plan.runner.id}
+          spot={item.spot}
+          state={item.state}
+          sighting={item.sighting}
+          chosen={item.chosen}
+          missed={item.missed}
+          mayBeLate={item.mayBeLate}
+          passing={passingWords(item, plan.progress, format)}
+          note={spectatorWords(item, format)}
+          isTarget={item.spot.id === targetIdOf(plan)}
+          isLast={index === plan.spots.length - 1}
+          stacked={stacked}
+          onOpen={onOpen}
+          onEdit={onEdit}
+        />
+      )}
     />
   )
 })
