@@ -1,6 +1,6 @@
 import { atlas } from '@/data/atlas'
-import { rideLegs } from '@/data/rides'
 import { breakdownOf } from '@/domain/breakdown'
+import { legsOf } from '@/domain/directions/steps'
 import { planRunner } from '@/domain/plan'
 import { situationOf } from '@/domain/situation'
 import { isMove, type SpotPlan } from '@/domain/spotPlan'
@@ -26,7 +26,7 @@ function spotAnswer(plan: SpotPlan): object {
     leaveBy: iso(journey.leaveBy),
     onFoot,
     minutes: Object.fromEntries(breakdownOf(plan).map(({ kind, minutes }) => [kind, minutes])),
-    trains: onFoot ? [] : rideLegs(journey.origin.station.id, spot.stationId),
+    trains: legsOf(atlas, plan),
   }
 }
 

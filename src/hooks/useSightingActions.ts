@@ -14,11 +14,10 @@ import {
 } from '@/domain/sightings/sightingDraft'
 import { nextPrompt, refusalPrompt, type Reply } from '@/domain/sightings/sightingPrompts'
 import { confirmationOf, refusalMessage, sightingLabel } from '@/domain/sightings/sightingWords'
-import { situationOf } from '@/domain/situation'
 import { confirmByTouch } from '@/services/haptics'
 import { newId } from '@/services/ids'
 import { tick } from '@/stores/clockStore'
-import { useDeviceStore } from '@/stores/deviceStore'
+import { currentSituation } from '@/stores/currentSituation'
 import { ask, dismissToast, toast, useFeedbackStore } from '@/stores/feedbackStore'
 import { currentData, edit } from '@/stores/userDataStore'
 import { useFormat } from './useFormat'
@@ -37,12 +36,7 @@ interface SightingActions {
 function commit(format: Format, runner: Runner, change: SightingChange): void {
   edit((data) => withSightingChange(data, change))
   confirmByTouch()
-  const situation = situationOf(
-    atlas,
-    currentData(),
-    tick(),
-    useDeviceStore.getState().locationStatus,
-  )
+  const situation = currentSituation()
   toast({
     message: confirmationOf(atlas, format, change, planRunner(atlas, situation, runner)),
     action: {

@@ -1,17 +1,15 @@
 import { atlas } from '@/data/atlas'
 import { raceMorning, rewoundTo, whyNoRehearsal } from '@/domain/rehearsal'
-import { situationOf } from '@/domain/situation'
 import type { Instant } from '@/domain/time'
 import { clamp } from '@/utils/numbers'
-import { isRehearsing, tick, useClockStore } from './clockStore'
-import { useDeviceStore } from './deviceStore'
+import { isRehearsing, useClockStore } from './clockStore'
+import { currentSituation } from './currentSituation'
 import { clearFeedback } from './feedbackStore'
 import { currentData, keeper, useData } from './userDataStore'
 
 export function startRehearsal(): void {
-  const now = tick()
-  if (whyNoRehearsal(currentData().runners, now)) return
-  const situation = situationOf(atlas, currentData(), now, useDeviceStore.getState().locationStatus)
+  const situation = currentSituation()
+  if (whyNoRehearsal(currentData().runners, situation.now)) return
   const { data, span } = raceMorning(atlas, currentData(), situation)
   // An Undo or a question left over from one side must not act on the other's data.
   clearFeedback()
