@@ -4,7 +4,7 @@ import { toStoredText } from '@/domain/storedData'
 
 /** Gives the browser saved data. A reload keeps whatever the app has saved since. */
 export async function seed(page: Page, data: UserData): Promise<void> {
-  await page.addInitScript((text) => {
+  await page.context().addInitScript((text) => {
     if (location.host) localStorage['cheerstop/data'] ??= text
   }, toStoredText(data))
 }

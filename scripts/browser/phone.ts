@@ -18,7 +18,7 @@ export async function withPhones(job: (newPhone: NewPhone) => Promise<void>): Pr
   const browser = await chromium.launch(launchOptions())
   try {
     await job(async (data, options) => {
-      const page = await browser.newPage({
+      const phone = await browser.newContext({
         baseURL: `http://localhost:${(server.address() as AddressInfo).port}`,
         viewport: { width: 390, height: 844 },
         isMobile: true,
@@ -27,6 +27,7 @@ export async function withPhones(job: (newPhone: NewPhone) => Promise<void>): Pr
         timezoneId: 'America/New_York',
         ...options,
       })
+      const page = await phone.newPage()
       await seed(page, data)
       return page
     })
