@@ -8,6 +8,8 @@ import { exportApp, FOLDERS } from './exportApp'
 // Added here and not in public/index.html, because a worker would serve stale code in development.
 const REGISTRATION = `<script>addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'))</script>`
 
+const HASHED_NAME = /[.-][0-9a-f]{32}\./
+
 async function addServiceWorker(folder: string): Promise<void> {
   const page = join(folder, 'index.html')
   writeFileSync(page, readFileSync(page, 'utf8').replace('</body>', `${REGISTRATION}\n</body>`))
@@ -17,6 +19,8 @@ async function addServiceWorker(folder: string): Promise<void> {
     globPatterns: ['**/*'],
     // Replaces Workbox's default, which would skip the fonts under assets/node_modules.
     globIgnores: ['metadata.json'],
+    // Chrome reuses a script's compiled code only if the script is cached under its own address.
+    dontCacheBustURLsMatching: HASHED_NAME,
     maximumFileSizeToCacheInBytes: 8_000_000,
     swDest: join(folder, 'sw.js'),
     navigateFallback: '/index.html',
