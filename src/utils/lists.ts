@@ -21,3 +21,11 @@ export function maxBy<T>(items: Iterable<T>, score: (item: T) => number): T | un
 export function minBy<T>(items: Iterable<T>, score: (item: T) => number): T | undefined {
   return maxBy(items, (item) => -score(item))
 }
+
+export function mapValues<Key extends string, From, To>(
+  record: Record<Key, From>,
+  change: (value: From) => To,
+): Record<Key, To> {
+  const entries = Object.entries<From>(record).map(([key, value]) => [key, change(value)])
+  return Object.fromEntries(entries) as Record<Key, To>
+}

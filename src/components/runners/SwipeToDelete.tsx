@@ -67,7 +67,7 @@ function Underside(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   row: { overflow: 'visible', marginBottom: space.md },
-  target: { borderRadius: radius.lg, userSelect: 'none' },
+  target: { borderRadius: radius.lg },
   underside: {
     marginLeft: space.sm,
     paddingHorizontal: space.xl,

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import { space, type Space } from '@/constants/theme'
+import { mapValues } from '@/utils/lists'
 
 export interface LayoutProps extends ViewProps {
   gap?: Space
@@ -26,7 +27,7 @@ export function Column({
     <View
       style={[
         styles.contained,
-        gap && { gap: space[gap] },
+        gap && gaps[gap],
         align && alignments[align],
         justify && justifications[justify],
         wrap && styles.wrap,
@@ -42,6 +43,8 @@ export function Column({
 export function Row({ align = 'center', style, ...rest }: LayoutProps): ReactNode {
   return <Column align={align} style={[styles.row, style]} {...rest} />
 }
+
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })))
 
 const alignments = StyleSheet.create({
   start: { alignItems: 'flex-start' },

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react'
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
 import type { Colors } from '@/constants/theme'
 import { scaleLimits, typeScale, type TextVariant } from '@/constants/typeScale'
-import { useColors } from '@/hooks/useColors'
+import { themedStyles, useColors } from '@/hooks/useColors'
+import { mapValues } from '@/utils/lists'
 
 const TONES = {
   text: 'text',
@@ -37,16 +38,17 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactNode {
-  const color = useTone(tone)
+  const inks = useInks()
   return (
     <NativeText
       maxFontSizeMultiplier={scaleLimits[variant]}
-      style={[styles.text, variants[variant], { color }, align && alignments[align], style]}
+      style={[styles.text, variants[variant], inks[tone], align && alignments[align], style]}
       {...rest}
     />
   )
 }
 
+const useInks = themedStyles((colors) => mapValues(TONES, (name) => ({ color: colors[name] })))
 const variants = StyleSheet.create(typeScale)
 const alignments = StyleSheet.create({
   left: { textAlign: 'left' },

@@ -31,6 +31,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: TARGET_SIZE,
     minWidth: TARGET_SIZE,
     borderRadius: radius.md,
+    userSelect: 'none',
     // The browser gives the outline a width only while the keyboard has focused it.
     outlineColor: colors.accentText,
     outlineOffset: 2,
