@@ -2,7 +2,7 @@ import type { Spot } from '@/domain/atlas'
 import { withoutStopsOf, withStopChosen } from '@/domain/edits/stops'
 import { ofRunner } from '@/domain/forecast'
 import { toast } from '@/stores/feedbackStore'
-import { currentData, edit } from '@/stores/userDataStore'
+import { currentData, edit, useData } from '@/stores/userDataStore'
 
 interface StopActions {
   chooseStop: (runnerId: string, spot: Spot, chosen: boolean) => void
@@ -25,4 +25,8 @@ const actions: StopActions = {
 /** Choosing where to watch a runner. The functions never change between renders. */
 export function useStopActions(): StopActions {
   return actions
+}
+
+export function useIsChosenStop(runnerId: string, spot: Spot): boolean {
+  return useData(({ stops }) => ofRunner(stops, runnerId).some(({ spotId }) => spotId === spot.id))
 }

@@ -16,6 +16,7 @@ import { useSightingActions } from '@/hooks/useSightingActions'
 import { useTripActions } from '@/hooks/useTripActions'
 import { NextStepCard } from './hero/NextStepCard'
 import type { HeroAnswers, HeroLinks } from './hero/types'
+import { ListHeading } from './ListHeading'
 import { paceWords } from './planWords'
 import { SpotList } from './SpotList'
 import { UnderTheHero } from './UnderTheHero'
@@ -79,6 +80,7 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
           <FollowedPlanNotice runnerId={runner.id} onOpenPlan={links.openDayPlan} />
           <NextStepCard plan={plan} actions={actions} />
           {settled && <UnderTheHero plan={settled} onAddSplit={addSplit} onEdit={editSighting} />}
+          {settled && <ListHeading plan={plan} />}
         </SpotList>
       </Screen>
       {isGuarding && <View collapsable={false} style={StyleSheet.absoluteFill} />}

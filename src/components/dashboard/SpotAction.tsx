@@ -6,13 +6,10 @@ import { Icon, TextLink, Touchable } from '@/components/shared'
 import type { Sighting } from '@/domain/records'
 import type { SpotPlan } from '@/domain/spotPlan'
 import { useColors } from '@/hooks/useColors'
-import { useStopActions } from '@/hooks/useStopActions'
+import { useIsChosenStop, useStopActions } from '@/hooks/useStopActions'
 import { useTripActions } from '@/hooks/useTripActions'
 
-export interface SpotActionProps extends Pick<
-  SpotPlan,
-  'spot' | 'state' | 'sighting' | 'chosen' | 'missed'
-> {
+export interface SpotActionProps extends Pick<SpotPlan, 'spot' | 'state' | 'sighting' | 'missed'> {
   runnerId: string
   onEdit: (sighting: Sighting) => void
 }
@@ -23,11 +20,12 @@ export function SpotAction({
   spot,
   state,
   sighting,
-  chosen,
   missed,
   onEdit,
 }: SpotActionProps): ReactNode {
   const colors = useColors()
+  // The rest of the row follows the plan a frame late, but a tapped star must fill at once.
+  const chosen = useIsChosenStop(runnerId, spot)
   const { chooseStop } = useStopActions()
   const { takeBackMiss } = useTripActions()
   if (sighting) {

@@ -7,7 +7,6 @@ import type { Sighting } from '@/domain/records'
 import { useContentStyle } from '@/hooks/useContentStyle'
 import { useFormat } from '@/hooks/useFormat'
 import { useTextRoom } from '@/hooks/useTextRoom'
-import { ListHeading } from './ListHeading'
 import { passingWords, spectatorWords, targetIdOf } from './planWords'
 import { SpotRow } from './SpotRow'
 
@@ -31,61 +30,51 @@ interface SpotListProps {
 const HeaderContext = createContext<ReactNode>(null)
 
 function Header(): ReactNode {
-  return useContext(HeaderContext)
+  return <Column gap="md">{useContext(HeaderContext)}</Column>
 }
 
-export function SpotList({ plan, children, ...actions }: SpotListProps): ReactNode {
-  const padding = useContentStyle()
-  if (!plan)
-    return (
-      <Column gap="md" style={padding}>
-        {children}
-      </Column>
-    )
-  const header = (
-    <Column gap="md">
-      {children}
-      <ListHeading plan={plan} />
-    </Column>
-  )
+export function SpotList({ children, ...rows }: SpotListProps): ReactNode {
   return (
-    <HeaderContext value={header}>
-      <Rows plan={plan} {...actions} />
+    <HeaderContext value={children}>
+      <Rows {...rows} />
     </HeaderContext>
   )
 }
 
-type RowsProps = Pick<SpotListProps, 'onOpen' | 'onEdit'> & { plan: RunnerPlan }
-
-const Rows = memo(function Rows({ plan, onOpen, onEdit }: RowsProps): ReactNode {
+const Rows = memo(function Rows({
+  plan,
+  onOpen,
+  onEdit,
+}: Omit<SpotListProps, 'children'>): ReactNode {
   const format = useFormat()
   const stacked = useTextRoom() < ROOMY_WIDTH
   return (
     <FlashList
-      data={plan.spots}
+      data={plan?.spots ?? []}
       keyExtractor={({ spot }) => spot.id}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       contentContainerStyle={useContentStyle()}
       ListHeaderComponent={Header}
-      renderItem={({ item, index }) => (
-        <SpotRow
-          runnerId={plan.runner.id}
-          spot={item.spot}
-          state={item.state}
-          sighting={item.sighting}
-          chosen={item.chosen}
-          missed={item.missed}
-          mayBeLate={item.mayBeLate}
-          passing={passingWords(item, plan.progress, format)}
-          note={spectatorWords(item, format)}
-          isTarget={item.spot.id === targetIdOf(plan)}
-          isLast={index === plan.spots.length - 1}
-          stacked={stacked}
-          onOpen={onOpen}
-          onEdit={onEdit}
-        />
-      )}
+      renderItem={({ item, index }) =>
+        plan && (
+          <SpotRow
+            runnerId={plan.runner.id}
+            spot={item.spot}
+            state={item.state}
+            sighting={item.sighting}
+            missed={item.missed}
+            mayBeLate={item.mayBeLate}
+            passing={passingWords(item, plan.progress, format)}
+            note={spectatorWords(item, format)}
+            isTarget={item.spot.id === targetIdOf(plan)}
+            isLast={index === plan.spots.length - 1}
+            stacked={stacked}
+            onOpen={onOpen}
+            onEdit={onEdit}
+          />
+        )
+      }
     />
   )
 })

@@ -1,19 +1,18 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import Footprints from 'lucide-react-native/icons/footprints'
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { OriginLink } from '@/components/origin/OriginLink'
 import { Button, Divider, Notice } from '@/components/shared'
 import { formatDate } from '@/domain/format'
 import { isRaceDay } from '@/domain/time'
-import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useFormat } from '@/hooks/useFormat'
 import { countdownTo } from './countdown'
 import { Headline } from './Headline'
 import { SlippedOffer } from './SlippedOffer'
 import { TargetRow } from './TargetRow'
 import { TripBreakdown } from './TripBreakdown'
-import type { HeroAnswers, HeroProps } from './types'
+import type { HeroProps } from './types'
 
 const WITHOUT_A_TRAIN = {
   none: 'You start right beside this spot. Just step to the curb.',
@@ -22,9 +21,8 @@ const WITHOUT_A_TRAIN = {
 
 export function Leave({ plan: { runner, now }, hero, actions }: HeroProps<'leave'>): ReactNode {
   const format = useFormat()
-  const { target, urgent } = hero
-  const settled = useAfterPaint(hero)
-  const { leaveBy, origin } = target.journey
+  const { target, urgent, slipped } = hero
+  const { leaveBy, origin, trip } = target.journey
   const isToday = isRaceDay(runner.raceYear, now)
   const date = isToday ? undefined : formatDate(leaveBy)
   const countdown = countdownTo(leaveBy, now, runner.raceYear)
@@ -52,30 +50,16 @@ export function Leave({ plan: { runner, now }, hero, actions }: HeroProps<'leave
       </Headline>
       <Divider />
       <TargetRow move={target} runnerName={runner.name} onOpen={actions.openSpot} />
-      {settled && <SettingOff hero={settled} isToday={isToday} onSetOff={actions.setOff} />}
-    </>
-  )
-}
-
-interface SettingOffProps extends Pick<HeroProps<'leave'>, 'hero'> {
-  isToday: boolean
-  onSetOff: HeroAnswers['setOff']
-}
-
-const SettingOff = memo(function SettingOff({
-  hero: { target, slipped },
-  isToday,
-  onSetOff,
-}: SettingOffProps): ReactNode {
-  const { trip } = target.journey
-  return (
-    <>
       {trip.kind !== 'subway' && <Notice icon={Footprints} message={WITHOUT_A_TRAIN[trip.kind]} />}
       {trip.kind !== 'none' && <TripBreakdown move={target} startInFull={!isToday} />}
       {isToday && (
-        <Button label="On my way" trailingIcon={ArrowRight} onPress={() => onSetOff(target)} />
+        <Button
+          label="On my way"
+          trailingIcon={ArrowRight}
+          onPress={() => actions.setOff(target)}
+        />
       )}
-      {slipped && <SlippedOffer move={slipped} onSetOff={onSetOff} />}
+      {slipped && <SlippedOffer move={slipped} onSetOff={actions.setOff} />}
     </>
   )
-})
+}
