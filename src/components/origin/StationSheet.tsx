@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import Ship from 'lucide-react-native/icons/ship'
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react'
+import { useMemo, useState, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import {
   Button,
@@ -15,7 +15,7 @@ import {
 import { stations } from '@/data/stations'
 import type { Station } from '@/domain/atlas'
 import { needsFerry } from '@/domain/origin'
-import { searchStations } from '@/domain/stations/stationSearch'
+import { prepareSearch, searchStations } from '@/domain/stations/stationSearch'
 import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useOriginActions } from '@/hooks/useOriginActions'
 import { SpotCheckIn } from './SpotCheckIn'
@@ -40,8 +40,7 @@ function StationPicker({ onDone }: { onDone: () => void }): ReactNode {
   const { startFromStation, startFromLocation } = useOriginActions()
   const [typed, setTyped] = useState('')
   const [byFerry, setByFerry] = useState(false)
-  const query = useDeferredValue(typed).trim()
-  const hasPainted = useAfterPaint(true)
+  const query = useAfterPaint(typed.trim())
   const found = useMemo(() => (query ? searchStations(stations, query) : HUBS), [query])
 
   function pick(station: Station): void {
@@ -74,17 +73,19 @@ function StationPicker({ onDone }: { onDone: () => void }): ReactNode {
         clearButtonMode="while-editing"
         enterKeyHint="search"
         value={typed}
+        onFocus={() => prepareSearch(stations)}
         onChangeText={(text) => {
           setTyped(text)
           setByFerry(false)
         }}
       />
       {byFerry && <Notice alert variant="accent" icon={Ship} {...FERRY_ADVICE} />}
-      {hasPainted && (
+      {query !== null && (
         <SheetList<Station>
           data={byFerry ? FERRY_STATIONS : found}
           keyExtractor={({ id }: Station) => id}
           renderItem={({ item }: { item: Station }) => <StationRow station={item} onPick={pick} />}
+          windowSize={3}
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={query ? null : beforeTyping}
           ListEmptyComponent={

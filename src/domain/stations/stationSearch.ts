@@ -132,3 +132,8 @@ export function searchStations(stations: readonly Station[], query: string): Sta
   }
   return []
 }
+
+/** Does the work that the first keystroke would otherwise wait for. */
+export function prepareSearch(stations: readonly Station[]): void {
+  stations.forEach(termsOf)
+}

@@ -49,7 +49,7 @@ function readTerms({ name, routes, borough }: Station): StationTerms {
 
 const known = new WeakMap<Station, StationTerms>()
 
-/** Read on the first search and kept for the keystrokes that follow. */
+/** Read once, and kept for every keystroke. */
 export function termsOf(station: Station): StationTerms {
   const terms = known.get(station) ?? readTerms(station)
   known.set(station, terms)
