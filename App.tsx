@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState, type ReactNode } from 'react'
 import { AlertBanner } from '@/components/alerts/AlertBanner'
 import { RehearsalBar } from '@/components/rehearsal/RehearsalBar'
+import { LiveSnapshotProvider } from '@/components/shared'
 import { Shell } from '@/components/shell/Shell'
 import { StorageNotice } from '@/components/shell/StorageNotice'
 import { useAlertTaps, useAlertWatch } from '@/hooks/useAlertWatch'
@@ -39,8 +40,10 @@ function LoadedApp({ startAtHome }: { startAtHome: boolean }): ReactNode {
     <>
       <Watchers />
       <StorageNotice />
-      <RehearsalBar />
-      <AlertBanner onOpen={openRunner} />
+      <LiveSnapshotProvider>
+        <RehearsalBar />
+        <AlertBanner onOpen={openRunner} />
+      </LiveSnapshotProvider>
       <RootNavigator onboarded={onboarded} startAtHome={startAtHome} />
     </>
   )

@@ -1,12 +1,13 @@
 import { useEffect } from 'react'
 import { MINUTE, type Instant } from '@/domain/time'
 import { usesHour12 } from '@/services/clockStyle'
-import { tick, useClockStore } from '@/stores/clockStore'
+import { tick } from '@/stores/clockStore'
 import { useDeviceStore } from '@/stores/deviceStore'
 import { useInForeground } from './useInForeground'
+import { useSnapshot } from './useSnapshot'
 
 export function useNow(): Instant {
-  return useClockStore(({ now }) => now)
+  return useSnapshot().situation.now
 }
 
 /** Moves the clock on each minute, and on each return to the app. */

@@ -5,12 +5,11 @@ import { chosenStopsOf, type Itinerary } from '@/domain/dayPlan/itinerary'
 import type { Stop } from '@/domain/records'
 import { toast } from '@/stores/feedbackStore'
 import { currentData, edit } from '@/stores/userDataStore'
-import { useRunners, useSituation } from './usePlan'
+import { useSnapshot } from './useSnapshot'
 
 /** The chosen stops that are still ahead, or null when there are none. */
 export function useFollowedPlan(): FollowedPlan | null {
-  const situation = useSituation()
-  const runners = useRunners()
+  const { situation, runners } = useSnapshot()
   return useMemo(() => followedPlan(atlas, situation, runners), [situation, runners])
 }
 

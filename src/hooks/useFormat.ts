@@ -1,14 +1,14 @@
-import { useMemo } from 'react'
-import { makeFormat, type Format } from '@/domain/format'
+import { createContext, useContext } from 'react'
+import type { Format } from '@/domain/format'
 import { MINUTE, newYorkOffset } from '@/domain/time'
 import { useClockStore } from '@/stores/clockStore'
-import { useDeviceStore } from '@/stores/deviceStore'
-import { useData } from '@/stores/userDataStore'
+import { present } from '@/utils/lists'
+
+/** Apart from the rest of the snapshot, which changes every minute. */
+export const FormatContext = createContext<Format | undefined>(undefined)
 
 export function useFormat(): Format {
-  const hour12 = useDeviceStore((device) => device.hour12)
-  const units = useData(({ settings }) => settings.units)
-  return useMemo(() => makeFormat({ hour12, units }), [hour12, units])
+  return present(useContext(FormatContext), 'format')
 }
 
 /** Whether the phone's clock reads differently from the New York times on screen. */

@@ -4,7 +4,7 @@ import { atlas } from '@/data/atlas'
 import { entrantsOf, type Entrant } from '@/domain/entrants'
 import { nextRaceOf, type NextRace } from '@/domain/guide/nextRace'
 import { useClockStore } from '@/stores/clockStore'
-import { useData } from '@/stores/userDataStore'
+import { useSnapshot } from './useSnapshot'
 
 /** Changes by the day, so the minute's tick draws nothing again. */
 export function useNextRace(): NextRace {
@@ -14,6 +14,12 @@ export function useNextRace(): NextRace {
 /** The user's runners in the next race. Those of a past race stay in theirs. */
 export function useEntrants(): readonly Entrant[] {
   const { raceYear } = useNextRace()
-  const data = useData(useShallow(({ runners, sightings }) => ({ runners, sightings })))
-  return useMemo(() => entrantsOf(atlas, data, raceYear), [data, raceYear])
+  const {
+    runners,
+    situation: { sightings },
+  } = useSnapshot()
+  return useMemo(
+    () => entrantsOf(atlas, { runners, sightings }, raceYear),
+    [runners, sightings, raceYear],
+  )
 }

@@ -49,8 +49,7 @@ export function useSectionScroll(count: number): SectionScroll {
   )
 
   const measureBefore: SectionScroll['measureBefore'] = (section, height) => {
-    // On the web a covered screen measures zero.
-    if (height === 0 || section >= count || height === heights.current[section]) return
+    if (section >= count || height === heights.current[section]) return
     heights.current[section] = height
     if (held.current !== null && section <= held.current) scrollToHeld(false)
   }

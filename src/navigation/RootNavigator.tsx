@@ -10,8 +10,10 @@ import { DayPlanScreen } from '@/screens/DayPlanScreen'
 import { RunnerFormScreen } from '@/screens/RunnerFormScreen'
 import { SpotScreen } from '@/screens/SpotScreen'
 import { WelcomeScreen } from '@/screens/WelcomeScreen'
+import { PRESENTATION } from './Curtain'
 import { linking } from './linking'
 import { navigationRef, type StackParams } from './routes'
+import { behindCurtain, onStage } from './Stage'
 import { TabNavigator } from './TabNavigator'
 
 const Stack = createNativeStackNavigator<StackParams>()
@@ -45,10 +47,14 @@ export function RootNavigator({ onboarded, startAtHome }: RootNavigatorProps): R
       initialState={startAtHome ? HOME : undefined}
       documentTitle={DOCUMENT_TITLE}
     >
-      <Stack.Navigator screenListeners={OVERLAY_LISTENERS} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenListeners={OVERLAY_LISTENERS}
+        screenLayout={onStage}
+        screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+      >
         {onboarded ? (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Tabs" component={TabNavigator} layout={behindCurtain} />
             <Stack.Screen
               name="RunnerForm"
               component={RunnerFormScreen}

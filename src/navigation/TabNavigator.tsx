@@ -7,7 +7,6 @@ import Flag from 'lucide-react-native/icons/flag'
 import Settings2 from 'lucide-react-native/icons/settings-2'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
-import { enableScreens, screensEnabled } from 'react-native-screens'
 import { useIsWide } from '@/hooks/useIsWide'
 import { OVERLAY_LISTENERS } from '@/hooks/useOverlays'
 import { RaceInfoScreen } from '@/screens/RaceInfoScreen'
@@ -16,9 +15,7 @@ import { SettingsScreen } from '@/screens/SettingsScreen'
 import { PillTabBar } from './PillTabBar'
 import type { TabParams } from './routes'
 import { SideTabBar } from './SideTabBar'
-
-// Off by default on the web, where the keyboard could then reach the controls of hidden tabs.
-if (!screensEnabled()) enableScreens()
+import { onStage } from './Stage'
 
 const Tab = createBottomTabNavigator<TabParams>()
 
@@ -31,6 +28,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={(props) => (isWide ? <SideTabBar {...props} /> : <PillTabBar {...props} />)}
+      screenLayout={onStage}
       screenListeners={OVERLAY_LISTENERS}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >

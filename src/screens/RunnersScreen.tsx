@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus'
 import { useCallback, type ReactNode } from 'react'
 import { PlanMyDayRow } from '@/components/dayPlan/PlanMyDayRow'
-import { PausedWhenCovered } from '@/components/runners/PausedWhenCovered'
 import { RunnerList } from '@/components/runners/RunnerList'
 import { StartLinePicture } from '@/components/runners/StartLinePicture'
 import { Button, EmptyState, IconButton, Screen, ScreenHeader, Wordmark } from '@/components/shared'
@@ -39,12 +38,10 @@ export function RunnersScreen(): ReactNode {
           <Button icon={Plus} label="Add runner" onPress={add} />
         </EmptyState>
       ) : (
-        <PausedWhenCovered>
-          <RunnerList
-            onOpen={open}
-            underMap={<PlanMyDayRow onPress={() => navigation.navigate('DayPlan')} />}
-          />
-        </PausedWhenCovered>
+        <RunnerList
+          onOpen={open}
+          underMap={<PlanMyDayRow onPress={() => navigation.navigate('DayPlan')} />}
+        />
       )}
     </Screen>
   )

@@ -85,6 +85,9 @@ it('says on the dashboard which stop the clock has cost, and repairs the plan', 
   await tap('See the best plan from here')
   await settle()
   await tap('Follow this plan')
+  expect(screen.queryByText(/out of reach/)).toBeNull()
+  // The dashboard underneath follows a moment later.
+  await wait(1000)
   expect(screen.queryByText(/out of reach/, { hidden: true })).toBeNull()
 })
 

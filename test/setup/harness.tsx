@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import type { ReactElement } from 'react'
 import { Platform } from 'react-native'
+import { LiveSnapshotProvider } from '@/components/shared'
 import { Shell } from '@/components/shell/Shell'
 import type { UserData } from '@/domain/records'
 import { toStoredText } from '@/domain/storedData'
@@ -43,7 +44,14 @@ export async function launchApp({ data, now = Date.now(), route }: Launch = {}) 
 }
 
 /** Renders one part with the theme, sheets, dialogs and toasts around it. */
-export const renderInShell = (part: ReactElement) => render(part, { wrapper: Shell })
+export const renderInShell = (part: ReactElement) =>
+  render(part, {
+    wrapper: ({ children }) => (
+      <Shell>
+        <LiveSnapshotProvider>{children}</LiveSnapshotProvider>
+      </Shell>
+    ),
+  })
 
 export async function tap(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }))

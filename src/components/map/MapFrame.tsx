@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { space } from '@/constants/theme'
 import { fitProjection, heightAt, type Projection } from '@/domain/map/projection'
 import type { Framing } from '@/domain/map/scene'
@@ -18,17 +18,12 @@ export function MapFrame({ framing, description, children }: MapFrameProps): Rea
   const [width, setWidth] = useState<number>()
   const projection = useMemo(() => (width ? fitProjection(framing, width) : null), [framing, width])
 
-  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // On the web a covered screen measures zero, and should keep its drawing for the way back.
-    if (layout.width > 0) setWidth(Math.ceil(layout.width))
-  }
-
   return (
     <View
       accessible
       role="img"
       aria-label={description}
-      onLayout={measure}
+      onLayout={({ nativeEvent }) => setWidth(Math.ceil(nativeEvent.layout.width))}
       style={[
         styles.frame,
         { height: heightAt(framing, width ?? likelyWidth), backgroundColor: land },

@@ -2,6 +2,7 @@ import { Portal } from '@gorhom/portal'
 import { useEffect, useId, type ReactNode } from 'react'
 import { Keyboard, StyleSheet } from 'react-native'
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
+import { LiveSnapshotProvider } from './SnapshotProvider'
 import type { ModalLayerProps } from './types'
 
 const FADE_MILLISECONDS = 150
@@ -23,7 +24,7 @@ export function ModalLayer({ label, covered, onClose, children }: ModalLayerProp
         exiting={FadeOut.duration(FADE_MILLISECONDS)}
         style={StyleSheet.absoluteFill}
       >
-        {children}
+        <LiveSnapshotProvider>{children}</LiveSnapshotProvider>
       </Animated.View>
     </Portal>
   )
