@@ -52,6 +52,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   extra: { hasMapsKey: Boolean(mapsKey) },
   ios: {
     bundleIdentifier: APP_ID,

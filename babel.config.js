@@ -5,6 +5,15 @@ const WEB_WORKLETS = [
 ]
 
 module.exports = (api) => ({
-  presets: [['babel-preset-expo', { web: { worklets: false, reanimated: false } }]],
+  presets: [
+    [
+      'babel-preset-expo',
+      {
+        // The compiler silently skips a component that it cannot read, so the tests fail on one.
+        'react-compiler': api.env('test') ? { panicThreshold: 'all_errors' } : {},
+        web: { worklets: false, reanimated: false },
+      },
+    ],
+  ],
   plugins: api.caller((caller) => caller?.platform === 'web') ? [WEB_WORKLETS] : [],
 })

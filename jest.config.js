@@ -1,6 +1,13 @@
 const project = (os) => ({
   displayName: os,
   preset: `jest-expo/${os}`,
+  // As in a release, the screens go through React Compiler.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform: os, supportsReactCompiler: true } },
+    ],
+  },
   roots: ['<rootDir>/test'],
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/nativeModules.ts'],

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
-import { useContext, useMemo } from 'react'
+import { useContext } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { space } from '@/constants/theme'
 
@@ -12,8 +12,5 @@ interface ContentStyle {
 export function useContentStyle(): ContentStyle {
   const tabBar = useContext(BottomTabBarHeightContext) ?? 0
   const { bottom } = useSafeAreaInsets()
-  return useMemo(
-    () => ({ paddingHorizontal: space.lg, paddingBottom: Math.max(tabBar, bottom) + space.lg }),
-    [tabBar, bottom],
-  )
+  return { paddingHorizontal: space.lg, paddingBottom: Math.max(tabBar, bottom) + space.lg }
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react'
 import {
   mustPickRunners,
   plannedRunners,
@@ -31,15 +30,13 @@ function chooseSpot(spotId: string, choice: SpotChoice): void {
 export function useDayChoices(): DayChoiceState {
   const choices = useData(({ dayChoices }) => dayChoices)
   const inRace = useEntrants()
-  return useMemo(() => {
-    const entrants = inRace.map(({ runner }) => runner)
-    return {
-      choices,
-      choose,
-      chooseSpot,
-      entrants,
-      planned: plannedRunners(entrants, choices),
-      mustPick: mustPickRunners(entrants),
-    }
-  }, [choices, inRace])
+  const entrants = inRace.map(({ runner }) => runner)
+  return {
+    choices,
+    choose,
+    chooseSpot,
+    entrants,
+    planned: plannedRunners(entrants, choices),
+    mustPick: mustPickRunners(entrants),
+  }
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react'
+import { useEffect, useState } from 'react'
 
 export const DOUBLE_TAP_MILLISECONDS = 500
 
@@ -16,13 +16,11 @@ export function useDoubleTapGuard(): DoubleTapGuard {
     const timer = setTimeout(() => setGuarding(false), DOUBLE_TAP_MILLISECONDS)
     return () => clearTimeout(timer)
   }, [isGuarding])
-  const guarded = useCallback<DoubleTapGuard['guarded']>(
+  const guarded: DoubleTapGuard['guarded'] =
     (action) =>
-      (...args) => {
-        setGuarding(true)
-        action(...args)
-      },
-    [],
-  )
+    (...args) => {
+      setGuarding(true)
+      action(...args)
+    }
   return { isGuarding, guarded }
 }

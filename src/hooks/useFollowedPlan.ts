@@ -1,4 +1,3 @@
-import { useMemo } from 'react'
 import { atlas } from '@/data/atlas'
 import { followedPlan, type FollowedPlan } from '@/domain/dayPlan/followedPlan'
 import { chosenStopsOf, type Itinerary } from '@/domain/dayPlan/itinerary'
@@ -10,7 +9,7 @@ import { useSnapshot } from './useSnapshot'
 /** The chosen stops that are still ahead, or null when there are none. */
 export function useFollowedPlan(): FollowedPlan | null {
   const { situation, runners } = useSnapshot()
-  return useMemo(() => followedPlan(atlas, situation, runners), [situation, runners])
+  return followedPlan(atlas, situation, runners)
 }
 
 function replaceStops(stops: readonly Stop[], message: string): void {

@@ -1,4 +1,3 @@
-import { useMemo } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { atlas } from '@/data/atlas'
 import { entrantsOf, type Entrant } from '@/domain/entrants'
@@ -18,8 +17,5 @@ export function useEntrants(): readonly Entrant[] {
     runners,
     situation: { sightings },
   } = useSnapshot()
-  return useMemo(
-    () => entrantsOf(atlas, { runners, sightings }, raceYear),
-    [runners, sightings, raceYear],
-  )
+  return entrantsOf(atlas, { runners, sightings }, raceYear)
 }

@@ -1,8 +1,7 @@
-import { useMemo } from 'react'
 import { LINKS } from '@/data/links'
 import { copyText, openPage } from '@/services/links'
 import { shareText } from '@/services/share'
-import { useFeedback } from './useFeedback'
+import { toast } from '@/stores/feedbackStore'
 
 interface Outside {
   open: (url: string) => void
@@ -11,31 +10,31 @@ interface Outside {
   share: (text: string) => void
 }
 
+function open(url: string): void {
+  openPage(url).catch(() => toast({ message: `Couldn't open ${url}. Try it in your browser.` }))
+}
+
+const outside: Outside = {
+  open,
+  openTracker(bib) {
+    void copyText(bib).then((copied) =>
+      toast({
+        message: copied
+          ? `Bib ${bib} copied. Paste it into the tracker's search.`
+          : `Search the tracker for bib ${bib}.`,
+      }),
+    )
+    open(LINKS.tracker)
+  },
+  share(text) {
+    shareText(text).then(
+      (how) => how === 'copied' && toast({ message: 'Copied. Paste it into your chat.' }),
+      () => toast({ message: "Couldn't share that. Try again." }),
+    )
+  },
+}
+
 /** The ways out of the app. Each says so when it fails. */
 export function useOutside(): Outside {
-  const { toast } = useFeedback()
-  return useMemo(() => {
-    const open = (url: string): void => {
-      openPage(url).catch(() => toast({ message: `Couldn't open ${url}. Try it in your browser.` }))
-    }
-    return {
-      open,
-      openTracker(bib) {
-        void copyText(bib).then((copied) =>
-          toast({
-            message: copied
-              ? `Bib ${bib} copied. Paste it into the tracker's search.`
-              : `Search the tracker for bib ${bib}.`,
-          }),
-        )
-        open(LINKS.tracker)
-      },
-      share(text) {
-        shareText(text).then(
-          (how) => how === 'copied' && toast({ message: 'Copied. Paste it into your chat.' }),
-          () => toast({ message: "Couldn't share that. Try again." }),
-        )
-      },
-    }
-  }, [toast])
+  return outside
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react'
 import { atlas } from '@/data/atlas'
 import { planRunner, type RunnerPlan } from '@/domain/plan'
 import type { Runner } from '@/domain/records'
@@ -17,13 +16,10 @@ export function useSituation(): Situation {
 export function usePlan(runnerId: string): RunnerPlan | undefined {
   const { situation, runners } = useSnapshot()
   const runner = runners.find(({ id }) => id === runnerId)
-  return useMemo(() => runner && planRunner(atlas, situation, runner), [situation, runner])
+  return runner && planRunner(atlas, situation, runner)
 }
 
 export function usePlans(): RunnerPlan[] {
   const { situation, runners } = useSnapshot()
-  return useMemo(
-    () => runners.map((runner) => planRunner(atlas, situation, runner)),
-    [situation, runners],
-  )
+  return runners.map((runner) => planRunner(atlas, situation, runner))
 }

@@ -1,5 +1,5 @@
 import type { Type } from '@badrap/valita'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form'
 import { startHoursFor } from '@/data/startHours'
 import {
@@ -32,10 +32,7 @@ function resolverOf(schema: Type<RunnerDetails>): Resolver<RunnerEntries, unknow
 export function useRunnerForm(runner: Runner | undefined): { form: Form; raceYear: number } {
   const format = useFormat()
   const [raceYear] = useState(() => runner?.raceYear ?? nextRaceYear(useClockStore.getState().now))
-  const resolver = useMemo(
-    () => resolverOf(runnerFormSchema(startHoursFor(raceYear), format)),
-    [raceYear, format],
-  )
+  const resolver = resolverOf(runnerFormSchema(startHoursFor(raceYear), format))
   const form = useForm({
     resolver,
     defaultValues: entriesOf(runner),

@@ -1,4 +1,3 @@
-import { useMemo } from 'react'
 import { atlas } from '@/data/atlas'
 import type { Spot } from '@/domain/atlas'
 import { reversed, withSightingChange, type SightingChange } from '@/domain/edits/sightings'
@@ -111,18 +110,12 @@ async function recordTap(format: Format, draft: SightingDraft): Promise<void> {
 /** A screen that uses these also renders SightingSheet, which shows their follow-up sheets. */
 export function useSightingActions(runner: Runner): SightingActions {
   const format = useFormat()
-  return useMemo(
-    () => ({
-      sawThemAt: (place) =>
-        void recordTap(
-          format,
-          draftOf(runner, newId(), { place, seenAt: tick(), entry: 'tapped' }),
-        ),
-      save: async (report, id = newId()) =>
-        (await record(format, runner, draftOf(runner, id, report))) === 'saved',
-      remove: (sighting) =>
-        commit(format, runner, { runnerId: runner.id, added: [], removed: [sighting] }),
-    }),
-    [format, runner],
-  )
+  return {
+    sawThemAt: (place) =>
+      void recordTap(format, draftOf(runner, newId(), { place, seenAt: tick(), entry: 'tapped' })),
+    save: async (report, id = newId()) =>
+      (await record(format, runner, draftOf(runner, id, report))) === 'saved',
+    remove: (sighting) =>
+      commit(format, runner, { runnerId: runner.id, added: [], removed: [sighting] }),
+  }
 }

@@ -26,6 +26,7 @@ export function useSnapshot(): Snapshot {
   return present(useContext(SnapshotContext), 'snapshot')
 }
 
+/** The same object until something in it changes, which `useScreenSnapshot` depends on. */
 export function useLiveSnapshot(): Snapshot {
   const now = useClockStore((clock) => clock.now)
   const status = useDeviceStore((device) => device.locationStatus)

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useMemo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { palettes, type Scheme } from '@/constants/theme'
 import { useScheme } from '@/hooks/useColors'
 import { OVERLAY_LISTENERS } from '@/hooks/useOverlays'
@@ -38,7 +38,7 @@ interface RootNavigatorProps {
 /** Every screen is pushed, never presented as a native modal, so overlays stay on top. */
 export function RootNavigator({ onboarded, startAtHome }: RootNavigatorProps): ReactNode {
   const scheme = useScheme()
-  const theme = useMemo(() => navigationTheme(scheme), [scheme])
+  const theme = navigationTheme(scheme)
   return (
     <NavigationContainer
       ref={navigationRef}

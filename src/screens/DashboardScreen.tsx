@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { Dashboard, type DashboardLinks } from '@/components/dashboard/Dashboard'
 import { usePlan } from '@/hooks/usePlan'
 import { useIsRehearsing } from '@/hooks/useRehearsal'
@@ -9,17 +9,14 @@ export function DashboardScreen(): ReactNode {
   const navigation = useAppNavigation()
   const { runnerId } = useParams<'Dashboard'>()
   const plan = usePlan(runnerId)
-  const links = useMemo(
-    (): DashboardLinks => ({
-      goBack: navigation.goBack,
-      editRunner: () => navigation.navigate('RunnerForm', { runnerId }),
-      openSpot: (spot) => navigation.navigate('Spot', { runnerId, spotId: spot.id }),
-      openDayPlan: () => navigation.navigate('DayPlan'),
-      openFinishGuide: () =>
-        navigation.popTo('Tabs', { screen: 'RaceInfo', params: { section: 'finish' } }),
-    }),
-    [navigation, runnerId],
-  )
+  const links: DashboardLinks = {
+    goBack: navigation.goBack,
+    editRunner: () => navigation.navigate('RunnerForm', { runnerId }),
+    openSpot: (spot) => navigation.navigate('Spot', { runnerId, spotId: spot.id }),
+    openDayPlan: () => navigation.navigate('DayPlan'),
+    openFinishGuide: () =>
+      navigation.popTo('Tabs', { screen: 'RaceInfo', params: { section: 'finish' } }),
+  }
   // A rehearsal starts and ends at the top of a fresh dashboard.
   const key = `${runnerId}:${useIsRehearsing()}`
   return plan ? <Dashboard key={key} plan={plan} links={links} /> : <NotFound what="runner" />

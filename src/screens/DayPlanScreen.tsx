@@ -1,5 +1,5 @@
 import Route from 'lucide-react-native/icons/route'
-import { useCallback, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { DayPlan } from '@/components/dayPlan/DayPlan'
 import { DayPlanHeader } from '@/components/dayPlan/DayPlanHeader'
 import { RunnersSheet } from '@/components/dayPlan/RunnersSheet'
@@ -19,11 +19,8 @@ export function DayPlanScreen(): ReactNode {
   const [sheet, setSheet] = useState<'station' | 'runners' | null>(null)
   const pickStation = (): void => setSheet('station')
   const pickRunners = (): void => setSheet('runners')
-  const openSpot = useCallback(
-    ({ runner, spot }: Chance) =>
-      navigation.navigate('Spot', { runnerId: runner.id, spotId: spot.id }),
-    [navigation],
-  )
+  const openSpot = ({ runner, spot }: Chance): void =>
+    navigation.navigate('Spot', { runnerId: runner.id, spotId: spot.id })
 
   const whatIsMissing = (): ReactNode => {
     if (entrants.length === 0) {

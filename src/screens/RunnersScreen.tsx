@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus'
-import { useCallback, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { PlanMyDayRow } from '@/components/dayPlan/PlanMyDayRow'
 import { RunnerList } from '@/components/runners/RunnerList'
 import { StartLinePicture } from '@/components/runners/StartLinePicture'
@@ -13,10 +13,7 @@ export function RunnersScreen(): ReactNode {
   const isWide = useIsWide()
   const isEmpty = useRunners().length === 0
   const add = (): void => navigation.navigate('RunnerForm')
-  const open = useCallback(
-    (runnerId: string) => navigation.navigate('Dashboard', { runnerId }),
-    [navigation],
-  )
+  const open = (runnerId: string): void => navigation.navigate('Dashboard', { runnerId })
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil'
-import { useCallback, useMemo, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { FollowedPlanNotice } from '@/components/dayPlan/FollowedPlanNotice'
 import { StationSheet } from '@/components/origin/StationSheet'
@@ -37,30 +37,21 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
   const { isGuarding, guarded } = useDoubleTapGuard()
   const [isPickingStation, setPickingStation] = useState(false)
   const [request, setRequest] = useState<SightingRequest | null>(null)
-  const editSighting = useCallback(
-    (sighting: Sighting) => setRequest({ kind: 'edit', sighting }),
-    [],
-  )
-
-  const addSplit = useCallback(() => setRequest({ kind: 'split' }), [])
+  const editSighting = (sighting: Sighting): void => setRequest({ kind: 'edit', sighting })
+  const addSplit = (): void => setRequest({ kind: 'split' })
   const isOver = hasFinished(plan.progress) || daysUntilRace(runner.raceYear, plan.now) < 0
   // At a spot, the hero card has the sighting button.
   const needsBar = !isOver && hero.kind !== 'at-spot'
 
-  const bar = useMemo(() => settled && <SightingBar plan={settled} />, [settled])
-
-  const actions = useMemo(
-    (): HeroLinks & HeroAnswers => ({
-      ...links,
-      changeOrigin: () => setPickingStation(true),
-      setOff: guarded((move) => trip.setOff(runner.id, move)),
-      cancelTrip: guarded(trip.cancelTrip),
-      arriveAt: guarded(trip.arriveAt),
-      sawThemAt: guarded(sawThemAt),
-      missedThemAt: guarded((move) => trip.markMissed(runner.id, move)),
-    }),
-    [links, guarded, trip, sawThemAt, runner.id],
-  )
+  const actions: HeroLinks & HeroAnswers = {
+    ...links,
+    changeOrigin: () => setPickingStation(true),
+    setOff: guarded((move) => trip.setOff(runner.id, move)),
+    cancelTrip: guarded(trip.cancelTrip),
+    arriveAt: guarded(trip.arriveAt),
+    sawThemAt: guarded(sawThemAt),
+    missedThemAt: guarded((move) => trip.markMissed(runner.id, move)),
+  }
 
   return (
     <>
@@ -74,7 +65,7 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
             actions={<IconButton icon={Pencil} label="Edit runner" onPress={links.editRunner} />}
           />
         }
-        footer={needsBar && bar}
+        footer={needsBar && settled && <SightingBar plan={settled} />}
       >
         <SpotList plan={settled} onOpen={links.openSpot} onEdit={editSighting}>
           <FollowedPlanNotice runnerId={runner.id} onOpenPlan={links.openDayPlan} />

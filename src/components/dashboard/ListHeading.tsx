@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Row, Text, TextLink } from '@/components/shared'
 import { space } from '@/constants/theme'
@@ -6,11 +6,7 @@ import { formatCount } from '@/domain/format'
 import type { RunnerPlan } from '@/domain/plan'
 import { useStopActions } from '@/hooks/useStopActions'
 
-export const ListHeading = memo(function ListHeading({
-  plan: { spots, runner, hero },
-}: {
-  plan: RunnerPlan
-}): ReactNode {
+export function ListHeading({ plan: { spots, runner, hero } }: { plan: RunnerPlan }): ReactNode {
   const { clearStops } = useStopActions()
   const stops = spots.filter(({ chosen }) => chosen).length
   const advice =
@@ -33,6 +29,6 @@ export const ListHeading = memo(function ListHeading({
       {hero.kind !== 'finished' && advice}
     </Row>
   )
-})
+}
 
 const styles = StyleSheet.create({ heading: { paddingTop: space.xs, paddingBottom: space.md } })

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { createContext, memo, useContext, type ReactNode } from 'react'
+import { createContext, useContext, type ReactNode } from 'react'
 import { Column } from '@/components/shared'
 import type { Spot } from '@/domain/atlas'
 import type { RunnerPlan } from '@/domain/plan'
@@ -41,11 +41,7 @@ export function SpotList({ children, ...rows }: SpotListProps): ReactNode {
   )
 }
 
-const Rows = memo(function Rows({
-  plan,
-  onOpen,
-  onEdit,
-}: Omit<SpotListProps, 'children'>): ReactNode {
+function Rows({ plan, onOpen, onEdit }: Omit<SpotListProps, 'children'>): ReactNode {
   const format = useFormat()
   const stacked = useTextRoom() < ROOMY_WIDTH
   return (
@@ -77,4 +73,4 @@ const Rows = memo(function Rows({
       }
     />
   )
-})
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { AlertsOffNotice } from '@/components/alerts/AlertsOffNotice'
 import { RehearseCard } from '@/components/rehearsal/RehearseCard'
 import { SplitsCard } from '@/components/sightings'
@@ -14,11 +14,7 @@ interface UnderTheHeroProps {
 }
 
 /** The cards between the hero card and the spots. */
-export const UnderTheHero = memo(function UnderTheHero({
-  plan,
-  onAddSplit,
-  onEdit,
-}: UnderTheHeroProps): ReactNode {
+export function UnderTheHero({ plan, onAddSplit, onEdit }: UnderTheHeroProps): ReactNode {
   const isRacing = plan.hero.kind !== 'finished'
   return (
     <>
@@ -29,4 +25,4 @@ export const UnderTheHero = memo(function UnderTheHero({
       {isRacing && <RehearseCard />}
     </>
   )
-})
+}

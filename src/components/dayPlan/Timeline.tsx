@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Card, NumberDot } from '@/components/shared'
 import { space } from '@/constants/theme'
@@ -14,7 +14,7 @@ interface TimelineProps {
 }
 
 /** Each ride and each stop, strung on one line like a route map. */
-export const Timeline = memo(function Timeline({ stops, onOpen }: TimelineProps): ReactNode {
+export function Timeline({ stops, onOpen }: TimelineProps): ReactNode {
   const styles = useStyles()
   return (
     <Card role="list" aria-label="Stops and rides">
@@ -46,7 +46,7 @@ export const Timeline = memo(function Timeline({ stops, onOpen }: TimelineProps)
       })}
     </Card>
   )
-})
+}
 
 const useStyles = themedStyles((colors) => ({
   entry: { flexDirection: 'row', gap: space.md },

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Avatar } from '@/components/shared'
 import { radius } from '@/constants/theme'
@@ -33,7 +33,7 @@ const INITIAL_RADIUS = 9.5
 /** The whole course with its spots, and each runner's initial where they should be. */
 export function CourseMap({ raceYear, runners }: CourseMapProps): ReactNode {
   const { paper } = useMapColors()
-  const scene = useMemo(() => sceneOfCourse(raceYear), [raceYear])
+  const scene = sceneOfCourse(raceYear)
   const description = runners
     .map(({ name, meters }) => describePosition(name, meters, spots))
     .join(' ')

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { TextLink } from '@/components/shared'
 import { space } from '@/constants/theme'
@@ -17,7 +17,7 @@ interface SpotMapProps {
 
 /** Where to stand at a spot, which way runners come, and the walk from the station. */
 export function SpotMap({ spot, raceYear, bibColor }: SpotMapProps): ReactNode {
-  const scene = useMemo(() => sceneOfSpot(spot, raceYear, bibColor), [spot, raceYear, bibColor])
+  const scene = sceneOfSpot(spot, raceYear, bibColor)
   const [prefersDrawing, setPrefersDrawing] = useState(false)
   const best = useSpotCanvas()
   const Canvas = prefersDrawing ? Drawing : best

@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import Ship from 'lucide-react-native/icons/ship'
-import { useMemo, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import {
   Button,
@@ -41,7 +41,7 @@ function StationPicker({ onDone }: { onDone: () => void }): ReactNode {
   const [typed, setTyped] = useState('')
   const [byFerry, setByFerry] = useState(false)
   const query = useAfterPaint(typed.trim())
-  const found = useMemo(() => (query ? searchStations(stations, query) : HUBS), [query])
+  const found = query ? searchStations(stations, query) : HUBS
 
   function pick(station: Station): void {
     Keyboard.dismiss()

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import { Chip, FieldFrame, Input, Row } from '@/components/shared'
@@ -9,11 +9,7 @@ import type { RunnerControl } from '@/hooks/useRunnerForm'
 const COLOR_NAMES: Record<BibColor, string> = { blue: 'Blue', orange: 'Orange', pink: 'Pink' }
 
 /** The bib's number and color. The colors are checkboxes, since a second tap unsets one. */
-export const BibFields = memo(function BibFields({
-  control,
-}: {
-  control: RunnerControl
-}): ReactNode {
+export function BibFields({ control }: { control: RunnerControl }): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -57,7 +53,7 @@ export const BibFields = memo(function BibFields({
       </Row>
     </FieldFrame>
   )
-})
+}
 
 const styles = StyleSheet.create({
   spaced: { gap: 6 },

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { AccessibilityInfo, type TextStyle } from 'react-native'
 import {
@@ -29,7 +29,7 @@ interface GoalFieldProps {
 }
 
 /** The goal by typing, steppers or presets, over what it means or why it cannot be read. */
-export const GoalField = memo(function GoalField({ control, raceYear }: GoalFieldProps): ReactNode {
+export function GoalField({ control, raceYear }: GoalFieldProps): ReactNode {
   const {
     field: { ref, value: typed, onChange },
     formState: { isSubmitted },
@@ -102,7 +102,7 @@ export const GoalField = memo(function GoalField({ control, raceYear }: GoalFiel
       </Card>
     </FieldFrame>
   )
-})
+}
 
 /** Smaller type for "3:59:59" or "4 hr 5 min", which must fit between the steppers. */
 function fitted({ length }: string): TextStyle {

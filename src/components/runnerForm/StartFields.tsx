@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x'
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { Keyboard, View } from 'react-native'
 import { ChoiceGroup, Column, FieldFrame, Row, TextLink, TimeField } from '@/components/shared'
@@ -19,10 +19,7 @@ interface StartFieldsProps {
 }
 
 /** The waves with their times, and the custom start that can take a wave's place. */
-export const StartFields = memo(function StartFields({
-  control,
-  raceYear,
-}: StartFieldsProps): ReactNode {
+export function StartFields({ control, raceYear }: StartFieldsProps): ReactNode {
   const styles = useStyles()
   const format = useFormat()
   const {
@@ -87,7 +84,7 @@ export const StartFields = memo(function StartFields({
       </Row>
     </Column>
   )
-})
+}
 
 const useStyles = themedStyles((colors) => ({
   waves: { borderRadius: radius.md, outlineColor: colors.danger, outlineOffset: 2 },

@@ -1,4 +1,4 @@
-import { memo, type ComponentProps, type ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { Field } from '@/components/shared'
 import type { RunnerControl } from '@/hooks/useRunnerForm'
@@ -9,11 +9,7 @@ interface TextFieldProps extends ComponentProps<typeof Field> {
 }
 
 /** A line of free text. It has no `maxLength`, which would cut a paste without a word. */
-export const TextField = memo(function TextField({
-  control,
-  name,
-  ...rest
-}: TextFieldProps): ReactNode {
+export function TextField({ control, name, ...rest }: TextFieldProps): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -29,4 +25,4 @@ export const TextField = memo(function TextField({
       {...rest}
     />
   )
-})
+}

@@ -32,13 +32,19 @@ export function CountdownRing({
   fraction,
   figure,
   unit,
-  label = `${figure} ${unit}`,
+  label,
   tone = 'accent',
 }: CountdownRingProps): ReactNode {
   const colors = useColors()
   const isLong = String(figure).length > LONGEST_LARGE_FIGURE
   return (
-    <Disc accessible role="img" aria-label={label} size={SIZE} style={styles.ring}>
+    <Disc
+      accessible
+      role="img"
+      aria-label={label ?? `${figure} ${unit}`}
+      size={SIZE}
+      style={styles.ring}
+    >
       <Svg width={SIZE} height={SIZE} style={styles.drawing}>
         <Circle {...RING} stroke={colors.border} />
         {fraction > 0 && (

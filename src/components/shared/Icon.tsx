@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useTone, type Tone } from './Text'
 
@@ -10,15 +10,11 @@ interface IconProps {
 }
 
 /** A line icon in a text tone. It is decoration, so screen readers skip it. */
-export const Icon = memo(function Icon({
-  icon: Drawing,
-  tone = 'text',
-  size = 18,
-}: IconProps): ReactNode {
+export function Icon({ icon: Drawing, tone = 'text', size = 18 }: IconProps): ReactNode {
   const color = useTone(tone)
   return (
     <View aria-hidden>
       <Drawing color={color} size={size} />
     </View>
   )
-})
+}

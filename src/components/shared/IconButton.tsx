@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Icon } from './Icon'
 import { useSurface } from './surfaces'
@@ -13,7 +13,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 }
 
 /** A square button that shows only an icon. */
-export const IconButton = memo(function IconButton({
+export function IconButton({
   icon,
   label,
   variant = 'outline',
@@ -26,6 +26,6 @@ export const IconButton = memo(function IconButton({
       <Icon icon={icon} tone={tone} size={20} />
     </Touchable>
   )
-})
+}
 
 const styles = StyleSheet.create({ button: { alignItems: 'center', justifyContent: 'center' } })

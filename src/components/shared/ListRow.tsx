@@ -30,7 +30,7 @@ export function ListRow({
   icon,
   leading,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} tone="quiet" />,
+  trailing,
   children,
   ...rest
 }: ListRowProps): ReactNode {
@@ -49,7 +49,7 @@ export function ListRow({
           )}
           {children}
         </View>
-        {trailing}
+        {trailing === undefined && onPress ? <Icon icon={ChevronRight} tone="quiet" /> : trailing}
       </View>
     </>
   )

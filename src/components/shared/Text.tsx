@@ -31,18 +31,12 @@ interface TextProps extends NativeTextProps {
 }
 
 /** All of the app's text. Pass `role="heading"` where it heads a section. */
-export function Text({
-  variant = 'body',
-  tone = variant === 'label' ? 'quiet' : 'text',
-  align,
-  style,
-  ...rest
-}: TextProps): ReactNode {
-  const inks = useInks()
+export function Text({ variant = 'body', tone, align, style, ...rest }: TextProps): ReactNode {
+  const ink = useInks()[tone ?? (variant === 'label' ? 'quiet' : 'text')]
   return (
     <NativeText
       maxFontSizeMultiplier={scaleLimits[variant]}
-      style={[styles.text, variants[variant], inks[tone], align && alignments[align], style]}
+      style={[styles.text, variants[variant], ink, align && alignments[align], style]}
       {...rest}
     />
   )

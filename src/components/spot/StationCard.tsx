@@ -1,5 +1,5 @@
 import Accessibility from 'lucide-react-native/icons/accessibility'
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { Card, Divider, Icon, LineBadges, Row, SectionLabel, Text } from '@/components/shared'
 import { sundayService } from '@/data/service'
 import type { Station } from '@/domain/atlas'
@@ -13,7 +13,7 @@ const STEP_FREE: Record<Station['stepFree'], string> = {
 }
 
 /** A spot's station: its lines, its access, and its trains both live and scheduled. */
-export const StationCard = memo(function StationCard({ station }: { station: Station }): ReactNode {
+export function StationCard({ station }: { station: Station }): ReactNode {
   const service = sundayService(station.id)
   const routes = [...new Set(service.map(({ route }) => route))]
   return (
@@ -42,4 +42,4 @@ export const StationCard = memo(function StationCard({ station }: { station: Sta
       </Card>
     </>
   )
-})
+}

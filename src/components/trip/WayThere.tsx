@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { atlas } from '@/data/atlas'
 import { stepsOf } from '@/domain/directions/steps'
 import type { Move } from '@/domain/journey'
@@ -14,6 +14,6 @@ interface WayThereProps {
 /** The steps from a move's origin to the curb. Its parent gives the card. */
 export function WayThere({ move, bibColor }: WayThereProps): ReactNode {
   const format = useFormat()
-  const steps = useMemo(() => stepsOf(atlas, move, bibColor, format), [move, bibColor, format])
+  const steps = stepsOf(atlas, move, bibColor, format)
   return <StepList steps={steps} />
 }

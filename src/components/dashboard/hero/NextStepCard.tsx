@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { OriginQuestion } from '@/components/origin/OriginQuestion'
 import { WaveTimesNote } from '@/components/runnerForm/WaveTimesNote'
 import { Card, Text } from '@/components/shared'
@@ -15,10 +15,7 @@ import type { HeroProps } from './types'
 type NextStepCardProps = Omit<HeroProps<Hero['kind']>, 'hero'>
 
 /** The one thing to do now for a runner. */
-export const NextStepCard = memo(function NextStepCard({
-  plan,
-  actions,
-}: NextStepCardProps): ReactNode {
+export function NextStepCard({ plan, actions }: NextStepCardProps): ReactNode {
   const { warning } = useColors()
   const isAway = useIsAwayFromNewYork()
   const { hero, runner, progress, now } = plan
@@ -34,7 +31,7 @@ export const NextStepCard = memo(function NextStepCard({
       )}
     </Card>
   )
-})
+}
 
 function HeroBody(props: NextStepCardProps): ReactElement {
   const { hero } = props.plan

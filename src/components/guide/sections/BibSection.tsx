@@ -54,10 +54,8 @@ function OwnBib(): ReactNode {
     title: runner.name,
     subtitle: `Wave ${waveId}`,
   }))
-  const place = Math.max(
-    0,
-    pages.findIndex(({ id }) => id === chosenId),
-  )
+  const chosen = pages.findIndex(({ id }) => id === chosenId)
+  const place = chosen < 0 ? 0 : chosen
   const shown = entrants[place]
   return (
     <Card gap="lg">
