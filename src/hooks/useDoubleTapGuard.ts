@@ -1,26 +1,26 @@
-import { useEffect, useState } from 'react'
+// For a button that gives way to others, where a second tap would land on whatever came next.
+import { create } from 'zustand'
 
-export const DOUBLE_TAP_MILLISECONDS = 500
+const DOUBLE_TAP_MILLISECONDS = 500
 
-interface DoubleTapGuard {
-  /** True for a moment after a guarded tap. */
-  isGuarding: boolean
-  guarded: <Args extends unknown[]>(action: (...args: Args) => void) => (...args: Args) => void
+const useGuard = create<{ timer?: ReturnType<typeof setTimeout> }>(() => ({}))
+
+/** Has the screens ignore taps for a moment. */
+export function guardTaps(): void {
+  clearTimeout(useGuard.getState().timer)
+  const timer = setTimeout(() => useGuard.setState({ timer: undefined }), DOUBLE_TAP_MILLISECONDS)
+  useGuard.setState({ timer })
 }
 
-/** For buttons that give way to others, where a second tap would land on whatever came next. */
-export function useDoubleTapGuard(): DoubleTapGuard {
-  const [isGuarding, setGuarding] = useState(false)
-  useEffect(() => {
-    if (!isGuarding) return
-    const timer = setTimeout(() => setGuarding(false), DOUBLE_TAP_MILLISECONDS)
-    return () => clearTimeout(timer)
-  }, [isGuarding])
-  const guarded: DoubleTapGuard['guarded'] =
-    (action) =>
-    (...args) => {
-      setGuarding(true)
-      action(...args)
-    }
-  return { isGuarding, guarded }
+export function guarded<Args extends unknown[]>(
+  action: (...args: Args) => void,
+): (...args: Args) => void {
+  return (...args) => {
+    guardTaps()
+    action(...args)
+  }
+}
+
+export function useIsGuarding(): boolean {
+  return useGuard(({ timer }) => timer !== undefined)
 }

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
 import { guardPageExit } from '@/services/pageExit'
-import { ignoreSecondClick } from '@/services/secondClick'
 import { ask, type Question } from '@/stores/feedbackStore'
+import { guardTaps } from './useDoubleTapGuard'
 
 const DISCARD: Question<boolean> = {
   title: 'Discard your changes?',
@@ -29,7 +29,7 @@ export function useLeaveGuard(hasChanges: boolean): (leave: () => void) => void 
   return (leave) => {
     if (isDone.current) return
     isDone.current = true
-    ignoreSecondClick()
+    guardTaps()
     leave()
   }
 }

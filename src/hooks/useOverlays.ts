@@ -2,6 +2,7 @@ import { useEffectEvent, useId, useLayoutEffect } from 'react'
 import { catchBackButton } from '@/services/backButton'
 import { dismissToast } from '@/stores/feedbackStore'
 import { addOverlay, closeOverlays, useOverlayStore } from '@/stores/overlayStore'
+import { guardTaps } from './useDoubleTapGuard'
 
 /** For a navigator's screens. A browser's Back leaves one even while a sheet or dialog is open. */
 export const OVERLAY_LISTENERS = { blur: closeOverlays }
@@ -13,6 +14,8 @@ export function useOverlay(onClose: () => void): { isTop: boolean } {
   useLayoutEffect(() => {
     // An earlier toast would move over the sheet's Close button, and put its Undo there.
     dismissToast()
+    // The second half of a double tap must not close what the first half opened.
+    guardTaps()
     const remove = addOverlay({ id, close: () => close() })
     const releaseBack = catchBackButton(() => close())
     return () => {

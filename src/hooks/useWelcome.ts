@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react'
 import { catchBackButton } from '@/services/backButton'
-import { ignoreSecondClick } from '@/services/secondClick'
 import { useSettings } from './useSettings'
 
 export const WELCOME_STEPS = ['intro', 'location', 'alerts'] as const
@@ -19,7 +18,6 @@ export function useWelcome(): WelcomeFlow {
 
   useEffect(() => {
     if (index < WELCOME_STEPS.length) return
-    ignoreSecondClick()
     changeSettings({ onboarded: true })
   }, [index, changeSettings])
 

@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { FollowedPlanNotice } from '@/components/dayPlan/FollowedPlanNotice'
 import { StationSheet } from '@/components/origin/StationSheet'
 import { IconButton, Screen, ScreenHeader } from '@/components/shared'
@@ -10,7 +9,7 @@ import type { RunnerPlan } from '@/domain/plan'
 import type { Sighting } from '@/domain/records'
 import { daysUntilRace } from '@/domain/time'
 import { useAfterPaint } from '@/hooks/useAfterPaint'
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard'
+import { guarded } from '@/hooks/useDoubleTapGuard'
 import { useFormat } from '@/hooks/useFormat'
 import { useSightingActions } from '@/hooks/useSightingActions'
 import { useTripActions } from '@/hooks/useTripActions'
@@ -34,7 +33,6 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
   const format = useFormat()
   const trip = useTripActions()
   const { sawThemAt } = useSightingActions(runner)
-  const { isGuarding, guarded } = useDoubleTapGuard()
   const [isPickingStation, setPickingStation] = useState(false)
   const [request, setRequest] = useState<SightingRequest | null>(null)
   const editSighting = (sighting: Sighting): void => setRequest({ kind: 'edit', sighting })
@@ -74,7 +72,6 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
           {settled && <ListHeading plan={plan} />}
         </SpotList>
       </Screen>
-      {isGuarding && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       <StationSheet open={isPickingStation} onClose={() => setPickingStation(false)} />
       <SightingSheet plan={plan} request={request} onClose={() => setRequest(null)} />
     </>

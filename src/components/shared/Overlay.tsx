@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { themedStyles } from '@/hooks/useColors'
-import { DOUBLE_TAP_MILLISECONDS } from '@/hooks/useDoubleTapGuard'
+import { useIsGuarding } from '@/hooks/useDoubleTapGuard'
 import { useOverlay } from '@/hooks/useOverlays'
 import { ModalLayer } from './ModalLayer'
 import { Toast } from './Toast'
@@ -13,24 +13,30 @@ export function Overlay({ label, onClose, children }: Omit<ModalLayerProps, 'cov
   const styles = useStyles()
   const { isTop } = useOverlay(onClose)
   useAnnouncement(label)
-  const [openedAt] = useState(() => performance.now())
   return (
     <ModalLayer label={label} covered={!isTop} onClose={onClose}>
       <View style={styles.layer}>
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={(event) => {
-            // A touch in a browser would go on to click whatever the backdrop covered.
-            event.preventDefault()
-            // The second half of a double tap must not close what the first half opened.
-            if (performance.now() - openedAt > DOUBLE_TAP_MILLISECONDS) onClose()
-          }}
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-        />
+        <Backdrop onTap={onClose} />
         {children}
         {isTop && <Toast edge="top" />}
       </View>
     </ModalLayer>
+  )
+}
+
+function Backdrop({ onTap }: { onTap: () => void }): ReactNode {
+  const styles = useStyles()
+  const isGuarding = useIsGuarding()
+  return (
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={(event) => {
+        // A touch in a browser would go on to click whatever the backdrop covered.
+        event.preventDefault()
+        if (!isGuarding) onTap()
+      }}
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+    />
   )
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Column, Toast } from '@/components/shared'
 import { themedStyles } from '@/hooks/useColors'
+import { useIsGuarding } from '@/hooks/useDoubleTapGuard'
 import { useToastLifetime } from '@/hooks/useFeedback'
 import { useIsCovered } from '@/hooks/useOverlays'
 
@@ -26,9 +27,14 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
         {children}
         {!isCovered && <Toast edge="bottom" />}
       </Column>
+      <TapShield />
       <ToastTimer />
     </KeyboardAvoidingView>
   )
+}
+
+function TapShield(): ReactNode {
+  return useIsGuarding() && <View collapsable={false} style={StyleSheet.absoluteFill} />
 }
 
 /** A component of its own, so that a toast does not render the frame again. */
