@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native'
 import { Column, LineBadge, Row, Text, TextLink } from '@/components/shared'
 import { radius, space, type Colors } from '@/constants/theme'
 import { atlas } from '@/data/atlas'
-import { breakdownOf, type TripPartKind } from '@/domain/breakdown'
+import { breakdownOf, type TripPart, type TripPartKind } from '@/domain/breakdown'
 import { legsOf } from '@/domain/directions/steps'
 import { formatMinutes } from '@/domain/format'
 import type { Move } from '@/domain/journey'
 import { minutesUntil, roundMinute } from '@/domain/time'
-import { useColors } from '@/hooks/useColors'
+import { themedStyles } from '@/hooks/useColors'
 import { useFormat } from '@/hooks/useFormat'
+import { mapValues } from '@/utils/lists'
 
 const PARTS: Record<TripPartKind, { brief: string; full: string; color: keyof Colors }> = {
   'walk-to-station': { brief: 'Walk', full: 'Walk to the station', color: 'quiet' },
@@ -30,10 +31,9 @@ interface TripBreakdownProps {
 
 /** The minutes from the leave time to the start of the range, so that the sum can be checked. */
 export function TripBreakdown({ move, startInFull }: TripBreakdownProps): ReactNode {
-  const colors = useColors()
   const { clockParts } = useFormat()
   const [inFull, setInFull] = useState(startInFull)
-  const parts = breakdownOf(move).map((part) => ({ ...part, ...PARTS[part.kind] }))
+  const parts = breakdownOf(move)
   const lines = legsOf(atlas, move).flatMap(({ routes }) => routes.slice(0, 1))
   const { leaveBy } = move.journey
   const opens = roundMinute(move.passing.earliest)
@@ -42,27 +42,18 @@ export function TripBreakdown({ move, startInFull }: TripBreakdownProps): ReactN
   return (
     <Column gap="sm">
       <View aria-hidden style={styles.bar}>
-        {parts.map(({ kind, minutes, color }) => (
-          <View
-            key={kind}
-            style={[styles.mark, { flexGrow: minutes, backgroundColor: colors[color] }]}
-          />
+        {parts.map((part) => (
+          <Segment key={part.kind} {...part} />
         ))}
       </View>
       <View role="list" aria-label="The trip in minutes" style={!inFull && styles.brief}>
-        {parts.map(({ kind, minutes, color, brief, full }) => (
-          <View key={kind} accessible role="listitem" style={[styles.part, inFull && styles.line]}>
-            <View style={[styles.mark, { backgroundColor: colors[color] }]} />
-            <Text variant="caption" tone="quiet">
-              {inFull ? full : `${brief} ${minutes}`}
-            </Text>
-            {kind === 'ride' && lines.map((line, leg) => <LineBadge key={leg} line={line} />)}
-            {inFull && (
-              <Text variant="control" style={styles.minutes}>
-                {minutes} min
-              </Text>
-            )}
-          </View>
+        {parts.map((part) => (
+          <PartWords
+            key={part.kind}
+            {...part}
+            inFull={inFull}
+            lines={part.kind === 'ride' ? lines : undefined}
+          />
         ))}
       </View>
       <Row justify="between" gap="sm">
@@ -80,6 +71,39 @@ export function TripBreakdown({ move, startInFull }: TripBreakdownProps): ReactN
     </Column>
   )
 }
+
+function Segment({ kind, minutes }: TripPart): ReactNode {
+  return <View style={[styles.mark, useFills()[kind], { flexGrow: minutes }]} />
+}
+
+interface PartWordsProps extends TripPart {
+  inFull: boolean
+  lines: string[] | undefined
+}
+
+function PartWords({ kind, minutes, inFull, lines }: PartWordsProps): ReactNode {
+  const { brief, full } = PARTS[kind]
+  return (
+    <View accessible role="listitem" style={[styles.part, inFull && styles.line]}>
+      <View style={[styles.mark, useFills()[kind]]} />
+      <Text variant="caption" tone="quiet">
+        {inFull ? full : `${brief} ${minutes}`}
+      </Text>
+      {lines?.map((line, leg) => (
+        <LineBadge key={leg} line={line} />
+      ))}
+      {inFull && (
+        <Text variant="control" style={styles.minutes}>
+          {minutes} min
+        </Text>
+      )}
+    </View>
+  )
+}
+
+const useFills = themedStyles((colors) =>
+  mapValues(PARTS, ({ color }) => ({ backgroundColor: colors[color] })),
+)
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 3 },
