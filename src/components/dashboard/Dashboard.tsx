@@ -26,10 +26,16 @@ export interface DashboardLinks extends Omit<HeroLinks, 'changeOrigin'> {
   openDayPlan: () => void
 }
 
+/** At a spot, the hero card has the sighting button. */
+function needsBar({ hero, runner, progress, now }: RunnerPlan): boolean {
+  const isOver = hasFinished(progress) || daysUntilRace(runner.raceYear, now) < 0
+  return !isOver && hero.kind !== 'at-spot'
+}
+
 export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardLinks }): ReactNode {
   // The hero card answers first, and what lies under it follows a frame later.
   const settled = useAfterPaint(plan)
-  const { runner, hero } = plan
+  const { runner } = plan
   const format = useFormat()
   const trip = useTripActions()
   const { sawThemAt } = useSightingActions(runner)
@@ -37,9 +43,6 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
   const [request, setRequest] = useState<SightingRequest | null>(null)
   const editSighting = (sighting: Sighting): void => setRequest({ kind: 'edit', sighting })
   const addSplit = (): void => setRequest({ kind: 'split' })
-  const isOver = hasFinished(plan.progress) || daysUntilRace(runner.raceYear, plan.now) < 0
-  // At a spot, the hero card has the sighting button.
-  const needsBar = !isOver && hero.kind !== 'at-spot'
 
   const actions: HeroLinks & HeroAnswers = {
     ...links,
@@ -63,7 +66,7 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
             actions={<IconButton icon={Pencil} label="Edit runner" onPress={links.editRunner} />}
           />
         }
-        footer={needsBar && settled && <SightingBar plan={settled} />}
+        footer={settled && needsBar(settled) && <SightingBar plan={settled} />}
       >
         <SpotList plan={settled} onOpen={links.openSpot} onEdit={editSighting}>
           <FollowedPlanNotice runnerId={runner.id} onOpenPlan={links.openDayPlan} />

@@ -3,12 +3,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { Button, Divider, Metric, Row, TextLink } from '@/components/shared'
+import { Button, Metric, Row, TextLink } from '@/components/shared'
 import { space } from '@/constants/theme'
 import { shortSide } from '@/domain/directions/sideWords'
 import { NextMoveRow } from './NextMoveRow'
 import type { HeroProps } from './types'
-import { WatchHeadline } from './WatchHeadline'
 
 export function AtSpot({
   plan,
@@ -20,8 +19,6 @@ export function AtSpot({
   const marks = [lookFor, bib && `Bib ${bib}`].filter(Boolean).join('\n')
   return (
     <>
-      <WatchHeadline plan={plan} target={target} lead="Stay here" />
-      <Divider />
       <Row wrap align="start" style={styles.facts}>
         <Metric label="Stand on" value={shortSide(spot, bibColor)} />
         {!!marks && <Metric label="Look for" value={marks} />}

@@ -1,10 +1,8 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import type { ReactNode } from 'react'
-import { OriginLink } from '@/components/origin/OriginLink'
-import { Button, Divider, Text } from '@/components/shared'
+import { Button, Text } from '@/components/shared'
 import { ceilMinute, floorMinute, MINUTE } from '@/domain/time'
 import { useFormat } from '@/hooks/useFormat'
-import { Headline } from './Headline'
 import { Reunion } from './Reunion'
 import { SlippedOffer } from './SlippedOffer'
 import type { HeroProps } from './types'
@@ -21,15 +19,6 @@ export function FinishArea({
   const isOfferedAlready = hasAChance && slipped?.spot === spot
   return (
     <>
-      <Headline
-        lead="Head to the finish area"
-        figure={format.rangeParts(passing)}
-        note={`When ${plan.runner.name} should cross the line`}
-        sentence={`Head to the finish area, where ${plan.runner.name} should finish ${format.range(passing)}.`}
-      >
-        <OriginLink origin={journey.origin} onPress={actions.changeOrigin} />
-      </Headline>
-      <Divider />
       {hasAChance ? (
         <>
           <Text>

@@ -3,25 +3,13 @@ import { useWindowDimensions, View, type TextStyle } from 'react-native'
 import { Column, CountdownRing, Row, Text } from '@/components/shared'
 import { typeScale } from '@/constants/typeScale'
 import type { ClockParts } from '@/domain/format'
-import type { Countdown } from './countdown'
+import type { HeadlineWords } from './headlineWords'
 import { OwnLine } from './OwnLine'
 
 /** The width that the page's and the card's margins take, and that the ring takes. */
 const TAKEN = { margins: 66, ring: 90 }
 /** Widths in the hero type, as shares of its size. */
 const EMS = { character: 0.57, period: 0.75 }
-
-interface HeadlineProps {
-  /** The words that lead into the figure, as one phrase. */
-  lead: string
-  figure: ClockParts
-  note?: string
-  /** The whole card in one sentence, for a screen reader. */
-  sentence: string
-  countdown?: Countdown
-  urgent?: boolean
-  children?: ReactNode
-}
 
 /** The hero type, made smaller when that keeps the figure on one line. */
 function fittedType(
@@ -45,12 +33,12 @@ export function Headline({
   note,
   sentence,
   countdown,
-  urgent,
+  warning,
   children,
-}: HeadlineProps): ReactNode {
+}: HeadlineWords & { children: ReactNode }): ReactNode {
   const { width } = useWindowDimensions()
   const type = fittedType(figure, width - TAKEN.margins - (countdown ? TAKEN.ring : 0))
-  const tone = urgent ? 'warning' : 'accent'
+  const tone = warning ? 'warning' : 'accent'
   return (
     <Row gap="sm">
       <Column grow gap="xs">

@@ -5,12 +5,13 @@ import { Card, Text } from '@/components/shared'
 import type { Hero } from '@/domain/hero'
 import { useColors } from '@/hooks/useColors'
 import { useIsAwayFromNewYork } from '@/hooks/useFormat'
+import { Answer } from './Answer'
 import { AtSpot } from './AtSpot'
 import { FinishArea } from './FinishArea'
 import { Finished } from './Finished'
 import { Leave } from './Leave'
 import { OnTheWay } from './OnTheWay'
-import type { HeroProps } from './types'
+import type { AnsweringKind, HeroProps } from './types'
 
 type NextStepCardProps = Omit<HeroProps<Hero['kind']>, 'hero'>
 
@@ -22,7 +23,14 @@ export function NextStepCard({ plan, actions }: NextStepCardProps): ReactNode {
   const awaitsWave = runner.startOverride === null && now < progress.start
   return (
     <Card gap="md" style={hero.kind === 'leave' && hero.urgent && { borderColor: warning }}>
-      <HeroBody plan={plan} actions={actions} />
+      {hero.kind === 'no-origin' ? (
+        <OriginQuestion reason={hero.reason} onSearch={actions.changeOrigin} />
+      ) : (
+        <>
+          <Answer plan={plan} hero={hero} actions={actions} />
+          <WhatToDo plan={plan} hero={hero} actions={actions} />
+        </>
+      )}
       {awaitsWave && <WaveTimesNote raceYear={runner.raceYear} />}
       {!awaitsWave && isAway && (
         <Text variant="caption" tone="quiet">
@@ -33,13 +41,10 @@ export function NextStepCard({ plan, actions }: NextStepCardProps): ReactNode {
   )
 }
 
-function HeroBody(props: NextStepCardProps): ReactElement {
-  const { hero } = props.plan
+function WhatToDo({ hero, ...props }: HeroProps<AnsweringKind>): ReactElement {
   switch (hero.kind) {
     case 'finished':
       return <Finished {...props} />
-    case 'no-origin':
-      return <OriginQuestion reason={hero.reason} onSearch={props.actions.changeOrigin} />
     case 'on-the-way':
       return <OnTheWay {...props} hero={hero} />
     case 'at-spot':

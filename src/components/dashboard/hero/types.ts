@@ -20,9 +20,14 @@ export interface HeroAnswers {
   missedThemAt: (move: Move) => void
 }
 
+export type HeroOf<Kind extends Hero['kind']> = Extract<Hero, { kind: Kind }>
+
+/** Every kind of card but the one that asks where to start. */
+export type AnsweringKind = Exclude<Hero['kind'], 'no-origin'>
+
 export interface HeroProps<Kind extends Hero['kind']> {
   plan: RunnerPlan
-  hero: Extract<Hero, { kind: Kind }>
+  hero: HeroOf<Kind>
   actions: HeroLinks & HeroAnswers
 }
 
