@@ -12,9 +12,12 @@ import { spots } from '@/data/spots'
 import type { Refusal } from '@/domain/dayPlan/bestPlan'
 import { refusalReason, STEP_FREE_CAVEAT } from '@/domain/dayPlan/words'
 import { formatCount } from '@/domain/format'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useDayChoices } from '@/hooks/useDayChoices'
 import { SpotChoiceRow } from './SpotChoiceRow'
 
+/** As many as a phone shows without scrolling. */
+const FIRST_SPOTS = 5
 const NO_LIMIT = 0
 
 const STOP_LIMITS: readonly Choice<number>[] = [
@@ -35,6 +38,7 @@ interface ChoicesSheetProps {
 
 export function ChoicesSheet({ outcome, refusals, onClose }: ChoicesSheetProps): ReactNode {
   const { choices, choose, chooseSpot } = useDayChoices()
+  const shown = useAfterPaint(spots) ?? spots.slice(0, FIRST_SPOTS)
   return (
     <Sheet open title="Your choices" subtitle={outcome} onClose={onClose}>
       <Column gap="md">
@@ -61,7 +65,7 @@ export function ChoicesSheet({ outcome, refusals, onClose }: ChoicesSheetProps):
         </GroupedCard>
         <SectionLabel>Pin or skip a spot</SectionLabel>
         <GroupedCard>
-          {spots.map((spot) => {
+          {shown.map((spot) => {
             const refusal = refusals.find((each) => each.spot === spot)
             return (
               <SpotChoiceRow

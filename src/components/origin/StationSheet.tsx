@@ -86,6 +86,7 @@ function StationPicker({ onDone }: { onDone: () => void }): ReactNode {
           keyExtractor={({ id }: Station) => id}
           renderItem={({ item }: { item: Station }) => <StationRow station={item} onPick={pick} />}
           windowSize={3}
+          maxToRenderPerBatch={4}
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={query ? null : beforeTyping}
           ListEmptyComponent={
