@@ -38,3 +38,22 @@ test('a fresh install with no permissions gets to “Leave by”', async ({ page
   await page.reload()
   await expect(answer).toBeVisible()
 })
+
+test("the browser's Back turns the welcome pages, and never returns to them", async ({ page }) => {
+  const tap = (name: string) => page.getByRole('button', { name, exact: true }).click()
+  const expectStep = (step: number) =>
+    expect(page.getByRole('img', { name: `Step ${step} of 3` })).toBeVisible()
+  await page.clock.install({ time: at('10:43') })
+  await page.goto('/')
+  await tap('Get started')
+  await tap('Not now')
+  await expectStep(3)
+  await page.goBack()
+  await expectStep(2)
+
+  await tap('Not now')
+  await tap('Not now')
+  await expect(page).toHaveURL('/')
+  await page.goBack()
+  await expect(page).toHaveURL('about:blank')
+})

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
 import { guardPageExit } from '@/services/pageExit'
 import { ask, type Question } from '@/stores/feedbackStore'
-import { guardTaps } from './useDoubleTapGuard'
+import { guardTaps } from './useTapGuard'
 
 const DISCARD: Question<boolean> = {
   title: 'Discard your changes?',

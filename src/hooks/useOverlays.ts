@@ -2,7 +2,7 @@ import { useEffectEvent, useId, useLayoutEffect } from 'react'
 import { catchBackButton } from '@/services/backButton'
 import { dismissToast } from '@/stores/feedbackStore'
 import { addOverlay, closeOverlays, useOverlayStore } from '@/stores/overlayStore'
-import { guardTaps } from './useDoubleTapGuard'
+import { guardTaps } from './useTapGuard'
 
 /** For a navigator's screens. A browser's Back leaves one even while a sheet or dialog is open. */
 export const OVERLAY_LISTENERS = { blur: closeOverlays }

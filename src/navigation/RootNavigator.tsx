@@ -9,7 +9,7 @@ import { DashboardScreen } from '@/screens/DashboardScreen'
 import { DayPlanScreen } from '@/screens/DayPlanScreen'
 import { RunnerFormScreen } from '@/screens/RunnerFormScreen'
 import { SpotScreen } from '@/screens/SpotScreen'
-import { WelcomeScreen } from '@/screens/WelcomeScreen'
+import { WELCOME_PAGES, WelcomeScreen } from '@/screens/WelcomeScreen'
 import { PRESENTATION } from './Curtain'
 import { linking } from './linking'
 import { navigationRef, type StackParams } from './routes'
@@ -76,7 +76,14 @@ export function RootNavigator({ onboarded, startAtHome }: RootNavigatorProps): R
             <Stack.Screen name="About" component={AboutScreen} options={{ title: 'About' }} />
           </>
         ) : (
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          WELCOME_PAGES.map(({ name }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={WelcomeScreen}
+              options={{ title: 'Welcome' }}
+            />
+          ))
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -8,6 +8,8 @@ export const linking: LinkingOptions<StackParams> = {
     initialRouteName: 'Tabs',
     screens: {
       Welcome: 'welcome',
+      WelcomeLocation: 'welcome/location',
+      WelcomeAlerts: 'welcome/alerts',
       Tabs: { screens: { Runners: '', RaceInfo: 'info', Settings: 'settings' } },
       RunnerForm: 'add',
       Dashboard: 'runner/:runnerId',

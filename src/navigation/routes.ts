@@ -15,6 +15,8 @@ export type TabParams = {
 
 export type StackParams = {
   Welcome: undefined
+  WelcomeLocation: undefined
+  WelcomeAlerts: undefined
   Tabs: NavigatorScreenParams<TabParams> | undefined
   RunnerForm: { runnerId?: string } | undefined
   Dashboard: { runnerId: string }

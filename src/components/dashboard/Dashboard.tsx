@@ -9,9 +9,9 @@ import type { RunnerPlan } from '@/domain/plan'
 import type { Sighting } from '@/domain/records'
 import { daysUntilRace } from '@/domain/time'
 import { useAfterPaint } from '@/hooks/useAfterPaint'
-import { guarded } from '@/hooks/useDoubleTapGuard'
 import { useFormat } from '@/hooks/useFormat'
 import { useSightingActions } from '@/hooks/useSightingActions'
+import { guarded } from '@/hooks/useTapGuard'
 import { useTripActions } from '@/hooks/useTripActions'
 import { NextStepCard } from './hero/NextStepCard'
 import type { HeroAnswers, HeroLinks } from './hero/types'
@@ -66,7 +66,7 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
             actions={<IconButton icon={Pencil} label="Edit runner" onPress={links.editRunner} />}
           />
         }
-        footer={settled && needsBar(settled) && <SightingBar plan={settled} />}
+        footer={settled && needsBar(plan) && <SightingBar plan={settled} />}
       >
         <SpotList plan={settled} onOpen={links.openSpot} onEdit={editSighting}>
           <FollowedPlanNotice runnerId={runner.id} onOpenPlan={links.openDayPlan} />

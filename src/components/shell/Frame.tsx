@@ -3,9 +3,9 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Column, Toast } from '@/components/shared'
 import { themedStyles } from '@/hooks/useColors'
-import { useIsGuarding } from '@/hooks/useDoubleTapGuard'
 import { useToastLifetime } from '@/hooks/useFeedback'
 import { useIsCovered } from '@/hooks/useOverlays'
+import { useIsGuarding } from '@/hooks/useTapGuard'
 
 /**
  * Clears the status bar and the keyboard once for the whole window, so bars can stand above the

@@ -3,10 +3,9 @@ import BellOff from 'lucide-react-native/icons/bell-off'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import type { ReactNode } from 'react'
 import { useAlertAccess } from '@/hooks/useAlertAccess'
-import type { WelcomeFlow } from '@/hooks/useWelcome'
 import { PermissionButtons } from './PermissionButtons'
 import { AlertPicture } from './pictures/AlertPicture'
-import { WelcomePage } from './WelcomePage'
+import { WelcomePage, type WelcomeFlow } from './WelcomePage'
 
 const WORDS = {
   askable: 'Turn on alerts',

@@ -5,9 +5,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactNode } from 'react'
 import { Button } from '@/components/shared'
 import { spots } from '@/data/spots'
-import type { WelcomeFlow } from '@/hooks/useWelcome'
 import { CurbPicture } from './pictures/CurbPicture'
-import { WelcomePage } from './WelcomePage'
+import { WelcomePage, type WelcomeFlow } from './WelcomePage'
 
 export function IntroPage({ flow }: { flow: WelcomeFlow }): ReactNode {
   return (

@@ -3,10 +3,9 @@ import MapPin from 'lucide-react-native/icons/map-pin'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactNode } from 'react'
 import { useLocationAccess } from '@/hooks/useLocation'
-import type { WelcomeFlow } from '@/hooks/useWelcome'
 import { PermissionButtons } from './PermissionButtons'
 import { TripPicture } from './pictures/TripPicture'
-import { WelcomePage } from './WelcomePage'
+import { WelcomePage, type WelcomeFlow } from './WelcomePage'
 
 const WORDS = {
   askable: 'Use my location',

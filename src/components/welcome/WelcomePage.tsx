@@ -14,12 +14,17 @@ import {
 } from '@/components/shared'
 import { PAGE_TAB_INDEX } from '@/constants/platform'
 import { radius, space } from '@/constants/theme'
-import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { themedStyles } from '@/hooks/useColors'
-import { WELCOME_STEPS, type WelcomeFlow } from '@/hooks/useWelcome'
 
 /** Any wider, and the picture would push the words off a laptop's screen. */
 const WIDTH = 408
+
+export interface WelcomeFlow {
+  index: number
+  count: number
+  next: () => void
+  back?: () => void
+}
 
 interface WelcomePageProps {
   flow: WelcomeFlow
@@ -41,16 +46,10 @@ export function WelcomePage({
   children,
 }: WelcomePageProps): ReactNode {
   const styles = useStyles()
-  useAnnouncement(title)
   const progress = (
-    <Row
-      accessible
-      role="img"
-      aria-label={`Step ${WELCOME_STEPS.indexOf(flow.step) + 1} of ${WELCOME_STEPS.length}`}
-      gap="xs"
-    >
-      {WELCOME_STEPS.map((step) => (
-        <View key={step} style={[styles.dot, step === flow.step && styles.currentDot]} />
+    <Row accessible role="img" aria-label={`Step ${flow.index + 1} of ${flow.count}`} gap="xs">
+      {Array.from({ length: flow.count }, (_, index) => (
+        <View key={index} style={[styles.dot, index === flow.index && styles.currentDot]} />
       ))}
     </Row>
   )

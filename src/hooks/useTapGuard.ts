@@ -1,4 +1,4 @@
-// For a button that gives way to others, where a second tap would land on whatever came next.
+// After a tap that changes what is under the finger, a second one would land on whatever came next.
 import { create } from 'zustand'
 
 const DOUBLE_TAP_MILLISECONDS = 500
