@@ -12,10 +12,15 @@ interface AvatarProps {
   size?: number
 }
 
+/** Outside the component, where the compiler would keep the iterator and read on from it. */
+function initialOf(name: string): string | undefined {
+  const [initial] = splitGraphemes(name.trim().toUpperCase())
+  return initial
+}
+
 /** A runner's initial on their color. Screen readers skip it, so show the name beside it. */
 export function Avatar({ name, index, size = 40 }: AvatarProps): ReactNode {
   const { fill, text } = runnerSwatch(index, useScheme())
-  const [initial] = splitGraphemes(name.trim().toUpperCase())
   return (
     <Disc aria-hidden size={size} style={{ backgroundColor: fill }}>
       <Text
@@ -23,7 +28,7 @@ export function Avatar({ name, index, size = 40 }: AvatarProps): ReactNode {
         allowFontScaling={false}
         style={{ color: text, fontSize: Math.max(11, size * 0.42), lineHeight: size * 0.7 }}
       >
-        {initial}
+        {initialOf(name)}
       </Text>
     </Disc>
   )
