@@ -5,10 +5,10 @@ import type { ReactElement } from 'react'
 import { Platform } from 'react-native'
 import { Text as SvgText } from 'react-native-svg'
 import { BronxChangeMap, CourseMap, FinishMap, SpotMap } from '@/components/map'
-import * as baseMaps from '@/data/baseMap'
 import { courseFor } from '@/data/course'
 import { spotById, spots } from '@/data/spots'
 import { metersBetween } from '@/domain/geo'
+import * as labels from '@/domain/map/labels'
 import { SchemeContext } from '@/hooks/useColors'
 import { metersFromPath } from '../support/mapCases'
 
@@ -139,7 +139,7 @@ describe('the course map', () => {
   )
 
   it('moves a runner without drawing the map again', () => {
-    const baseMapFor = jest.spyOn(baseMaps, 'baseMapFor')
+    const placeLabels = jest.spyOn(labels, 'placeLabels')
     show(withMayaAt(0))
     expect(screen.getByText('M', { includeHiddenElements: true })).toBeTruthy()
     expect(screen.getByRole('img')).toHaveAccessibleName(/Maya is at the start/)
@@ -147,7 +147,7 @@ describe('the course map', () => {
     expect(screen.getByRole('img')).toHaveAccessibleName(/Maya's next spot should be Williamsburg/)
     screen.rerender(withMayaAt(42_195))
     expect(screen.getByRole('img')).toHaveAccessibleName(/Maya should have finished/)
-    expect(baseMapFor).toHaveBeenCalledTimes(1)
+    expect(placeLabels).toHaveBeenCalledTimes(1)
   })
 })
 

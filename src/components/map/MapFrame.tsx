@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react'
+import { useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { space } from '@/constants/theme'
 import { fitProjection, heightAt, type Projection } from '@/domain/map/projection'
@@ -16,7 +16,8 @@ export function MapFrame({ framing, description, children }: MapFrameProps): Rea
   const { land } = useMapColors()
   const likelyWidth = useWindowDimensions().width - 2 * space.lg
   const [width, setWidth] = useState<number>()
-  const projection = width ? fitProjection(framing, width) : null
+  // The compiler would make a new one for each overlay, and so draw the whole map again.
+  const projection = useMemo(() => (width ? fitProjection(framing, width) : null), [framing, width])
 
   return (
     <View
