@@ -9,5 +9,7 @@ export const TIME_KEYBOARD = Platform.select<KeyboardTypeOptions>({
 /** iOS gives a tab no trait, so VoiceOver would not say that it can be tapped. */
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
 
+export const HAS_LIVE_REGIONS = Platform.OS !== 'ios'
+
 /** Lets a browser's keyboard scroll a page. On Android it would merge the page into one element. */
 export const PAGE_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined

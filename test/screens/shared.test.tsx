@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { useState } from 'react'
-import { AccessibilityInfo, BackHandler } from 'react-native'
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native'
 import {
   Avatar,
   Button,
@@ -74,6 +74,16 @@ describe('controls', () => {
     expect(screen.getByRole('button', { name: 'Increase buffer' })).toBeDisabled()
   })
 
+  it('speaks a changed value once: by a live region on Android, and outright on iOS', async () => {
+    renderInShell(
+      <Controlled part={Stepper} label="buffer" unit="min" min={0} max={9} initial={5} />,
+    )
+    await tap('Increase buffer')
+    const spoken = jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat()
+    expect(spoken).toEqual(Platform.OS === 'ios' ? ['6 min'] : [])
+    expect(screen.UNSAFE_getByProps({ 'aria-live': 'polite' }).props.accessible).toBe(true)
+  })
+
   it('flips a toggle from anywhere on its row', async () => {
     renderInShell(<Controlled part={ToggleRow} title="Finish alert" initial={false} />)
     await tap('Finish alert', 'switch')
@@ -105,6 +115,12 @@ describe('badges', () => {
   ])('gives %s a whole initial', (name, initial) => {
     renderInShell(<Avatar name={name} index={49} />)
     expect(screen.getByText(initial, { includeHiddenElements: true })).toBeOnTheScreen()
+  })
+
+  it('keeps the initial when only the color changes', () => {
+    renderInShell(<Avatar name="Maya" index={1} />)
+    screen.rerender(<Avatar name="Maya" index={0} />)
+    expect(screen.getByText('M', { includeHiddenElements: true })).toBeOnTheScreen()
   })
 
   it('speaks a line as a train', () => {

@@ -4,6 +4,7 @@ import { Card, Column, Row, Text } from '@/components/shared'
 import { space } from '@/constants/theme'
 import type { Itinerary } from '@/domain/dayPlan/itinerary'
 import { planHeadline, timesWords } from '@/domain/dayPlan/words'
+import { useLiveRegion } from '@/hooks/useAnnouncement'
 import { RunnerAvatar } from './RunnerAvatar'
 
 interface PlanSummaryProps {
@@ -16,9 +17,10 @@ interface PlanSummaryProps {
 }
 
 export function PlanSummary({ plan, status, advice, children }: PlanSummaryProps): ReactNode {
+  const live = useLiveRegion(plan && `${status}. ${planHeadline(plan)}`)
   return (
     <Card gap="md">
-      <Column accessible role="heading" aria-live="polite" gap="xs">
+      <Column {...live} role="heading" gap="xs">
         <Text variant="strong" tone="accent">
           {status}
         </Text>

@@ -14,6 +14,7 @@ import {
   Text,
   Touchable,
 } from '@/components/shared'
+import { useLiveRegion } from '@/hooks/useAnnouncement'
 import { useIsCramped } from '@/hooks/useTextRoom'
 import { present } from '@/utils/lists'
 
@@ -30,6 +31,8 @@ export function Pager({ noun, pages, place, onChange }: PagerProps): ReactNode {
   const [open, setOpen] = useState(false)
   const hasArrows = !useIsCramped()
   const shown = present(pages[place], noun)
+  const name = `${shown.title}, ${shown.subtitle}`
+  const live = useLiveRegion(name)
   const step = (by: number): void => onChange((place + by + pages.length) % pages.length)
   return (
     <Row gap="sm">
@@ -37,8 +40,8 @@ export function Pager({ noun, pages, place, onChange }: PagerProps): ReactNode {
         <IconButton icon={ChevronLeft} label={`Previous ${noun}`} onPress={() => step(-1)} />
       )}
       <Touchable
-        aria-label={`${shown.title}, ${shown.subtitle}. Choose a ${noun}`}
-        aria-live="polite"
+        {...live}
+        aria-label={`${name}. Choose a ${noun}`}
         onPress={() => setOpen(true)}
         style={styles.shown}
       >

@@ -1,7 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
-import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { useLiveRegion } from '@/hooks/useAnnouncement'
 import { clamp } from '@/utils/numbers'
 import { IconButton } from './IconButton'
 import { Row } from './Layout'
@@ -31,13 +32,9 @@ export function Stepper({
   onChange,
   children,
 }: StepperProps): ReactNode {
-  const shown = (amount: number): string => (unit ? `${amount} ${unit}` : String(amount))
-  function moveBy(change: number): void {
-    const moved = clamp(value + change, { min, max })
-    onChange(moved)
-    // iOS has no live regions.
-    if (!children) AccessibilityInfo.announceForAccessibility(shown(moved))
-  }
+  const shown = unit ? `${value} ${unit}` : String(value)
+  const live = useLiveRegion(children ? undefined : shown)
+  const moveBy = (change: number): void => onChange(clamp(value + change, { min, max }))
   return (
     <Row role="group" aria-label={label} gap="xs" justify="between">
       <IconButton
@@ -47,9 +44,11 @@ export function Stepper({
         onPress={() => moveBy(-step)}
       />
       {children ?? (
-        <Text variant="strong" align="center" aria-live="polite" style={styles.value}>
-          {shown(value)}
-        </Text>
+        <View {...live} style={styles.value}>
+          <Text variant="strong" align="center">
+            {shown}
+          </Text>
+        </View>
       )}
       <IconButton
         icon={Plus}

@@ -5,6 +5,7 @@ import { Notice } from '@/components/shared'
 import { paceBetween, type Checkpoint } from '@/domain/pace'
 import { elapsedInWords } from '@/domain/sightings/sightingWords'
 import type { Instant } from '@/domain/time'
+import { useLiveRegion } from '@/hooks/useAnnouncement'
 import { useFormat } from '@/hooks/useFormat'
 
 interface SplitPreviewProps {
@@ -16,13 +17,14 @@ interface SplitPreviewProps {
 export function SplitPreview({ start, split }: SplitPreviewProps): ReactNode {
   const format = useFormat()
   const pace = split && format.pace(paceBetween({ courseMeters: 0, seenAt: start }, split))
+  const title = split ? `${split.name} at ${format.clock(split.seenAt)} · ${pace}` : undefined
   return (
-    <View aria-live="polite">
+    <View {...useLiveRegion(title)}>
       {split ? (
         <Notice
           variant="accent"
           icon={Timer}
-          title={`${split.name} at ${format.clock(split.seenAt)} · ${pace}`}
+          title={title}
           message={`${elapsedInWords(split.seenAt - start)} after the ${format.clock(start)} start`}
         />
       ) : (
