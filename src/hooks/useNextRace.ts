@@ -5,7 +5,7 @@ import { nextRaceOf, type NextRace } from '@/domain/guide/nextRace'
 import { useClockStore } from '@/stores/clockStore'
 import { useSnapshot } from './useSnapshot'
 
-/** Changes by the day, so the minute's tick draws nothing again. */
+/** The same object all day. */
 export function useNextRace(): NextRace {
   return useClockStore(useShallow(({ now }) => nextRaceOf(now)))
 }

@@ -6,7 +6,10 @@ import type { CurtainComponent, Presentation } from './Curtain'
 export const PRESENTATION: Presentation = 'transparentModal'
 
 const OPEN: CSSProperties = { display: 'flex', flex: 1, flexDirection: 'column', contain: 'strict' }
-const DRAWN: CSSProperties = { ...OPEN, contentVisibility: 'hidden' }
+// Safari before 18 has only `visibility`, which restyles everything behind the curtain.
+const DRAWN: CSSProperties = CSS.supports('content-visibility', 'hidden')
+  ? { ...OPEN, contentVisibility: 'hidden' }
+  : { ...OPEN, visibility: 'hidden' }
 
 /** Hides a covered screen from sight and the keyboard, and keeps its layout for the way back. */
 export const Curtain: CurtainComponent = ({ children }) => (

@@ -3,7 +3,7 @@ import type { RehearsalSpan } from '@/domain/rehearsal'
 import type { Instant } from '@/domain/time'
 
 interface ClockState {
-  /** The instant that everything on screen was worked out for. */
+  /** The instant of the last tick. */
   now: Instant
   /** While this is set, `now` is a pretend time on race day. */
   rehearsal: (RehearsalSpan & { playing: boolean }) | null
