@@ -2,6 +2,7 @@
 import { expect, type Page } from '@playwright/test'
 import type { UserData } from '@/domain/records'
 import { aRunner, aSighting, at, JANUARY, someData, startingAt } from '../../test/support/raceDay'
+import { brokenDashboard, fullStorage, lockedStorage, newerData } from './faults'
 import { seed } from './seed'
 
 interface Scene {
@@ -9,6 +10,8 @@ interface Scene {
   /** On race day. Without it, the race is ten months away. */
   clock?: string
   data?: Partial<Record<keyof UserData, unknown>>
+  /** Runs in the page before the app does, to break something. */
+  fault?: () => void
   /** The buttons that lead there. */
   taps?: (string | RegExp)[]
   /** Text that proves the scene was reached. */
@@ -92,15 +95,20 @@ export const SCENES: Record<string, Scene> = {
   'about': { path: '/about', shows: 'Credits', audited: true },
   'rehearsal bar': { path: '/settings', taps: ['Rehearse race day'], shows: 'Rehearsal ·', audited: true },
   'alert banner': { path: '/', clock: '9:16', data: { runners: crowd }, shows: '7 more for' },
-  'storage notice': { path: '/', data: { runners: [...runners, { id: 'torn' }] }, shows: 'was damaged' },
+  'damaged data': { path: '/', data: { runners: [...runners, { id: 'torn' }] }, shows: 'was damaged' },
+  'newer data': { path: '/', fault: newerData, shows: 'from a newer Cheerstop' },
+  'failed read': { path: '/', fault: lockedStorage, shows: "Couldn't open your saved data" },
+  'failed save': { path: JONAS, clock: '9:53', fault: fullStorage, taps: ['On my way'], shows: "Couldn't save" },
+  'crash': { path: MAYA, fault: brokenDashboard, shows: 'Cheerstop stumbled' },
 }
 
 export async function enter(
   page: Page,
-  { path, clock, data, taps = [], shows }: Scene,
+  { path, clock, data, fault, taps = [], shows }: Scene,
 ): Promise<void> {
   await page.clock.install({ time: clock ? at(clock) : JANUARY })
   await seed(page, someData({ runners, ...data }))
+  if (fault) await page.addInitScript(fault)
   await page.goto(path)
   for (const name of taps) await page.getByRole('button', { name }).last().click()
   await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible()

@@ -9,7 +9,7 @@ export function textFaults(names: readonly string[]): string[] {
   const placed: { word: string; box: DOMRect; layer: Element | null }[] = []
   const top = [...document.querySelectorAll('[role=main], [role=dialog]')].at(-1) ?? document.body
   const tabBar = [...top.querySelectorAll('[role=tablist]')]
-    .find(({ textContent }) => textContent?.includes('Settings'))
+    .find((tabs) => tabs.checkVisibility() && tabs.textContent?.includes('Settings'))
     ?.getBoundingClientRect()
   const across = (a: DOMRect, b: DOMRect): number =>
     Math.min(a.right, b.right) - Math.max(a.left, b.left)
@@ -63,6 +63,18 @@ export function textFaults(names: readonly string[]): string[] {
       if (pieces.length > 1 && !mayBreak) faults.add(`Broken in two: ${word}`)
       for (const box of pieces) check(word, box, element)
     }
+  }
+
+  const pen = document.createElement('canvas').getContext('2d')
+  for (const input of top.querySelectorAll('input')) {
+    if (input.value || !input.checkVisibility()) continue
+    const { fontSize, fontFamily, letterSpacing, paddingLeft } = getComputedStyle(input)
+    Object.assign(pen, {
+      font: `${fontSize} ${fontFamily}`,
+      letterSpacing: `${parseFloat(letterSpacing) || 0}px`,
+    })
+    const room = input.clientWidth - 2 * parseFloat(paddingLeft)
+    if (pen.measureText(input.placeholder).width > room) faults.add(`Cut off: ${input.placeholder}`)
   }
   return placed.length > 0 ? [...faults] : ['No text was found']
 }

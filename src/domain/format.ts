@@ -43,6 +43,11 @@ export function formatList(items: readonly string[], joiner: 'and' | 'or' = 'and
   return [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(` ${joiner} `)
 }
 
+/** Keeps the words on one line. */
+export function unbroken(words: string): string {
+  return words.replaceAll(' ', '\u00a0')
+}
+
 export interface ClockParts {
   time: string
   /** Empty on a 24-hour clock. */

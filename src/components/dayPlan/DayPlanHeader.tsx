@@ -1,13 +1,13 @@
 import Share from 'lucide-react-native/icons/share'
 import type { ReactNode } from 'react'
 import { IconButton, ScreenHeader } from '@/components/shared'
-import { formatDate } from '@/domain/format'
+import { formatDate, unbroken } from '@/domain/format'
 import { onRaceDay } from '@/domain/time'
 import { useIsAwayFromNewYork } from '@/hooks/useFormat'
 import { useNextRace } from '@/hooks/useNextRace'
 import { useIsCramped } from '@/hooks/useTextRoom'
 
-const ZONE = 'New\u00A0York\u00A0time'
+const ZONE = unbroken('New York time')
 
 interface DayPlanHeaderProps {
   onBack: () => void

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '@/components/shared'
 import { space } from '@/constants/theme'
+import { unbroken } from '@/domain/format'
 import type { Projection } from '@/domain/map/projection'
 import type { Scene } from '@/domain/map/scene'
 import { Drawing, type MapCanvas } from './Drawing'
@@ -10,7 +11,7 @@ import { MapFrame } from './MapFrame'
 
 /** The sources require this on every map. It may wrap only between them. */
 const CREDIT = ['© OpenStreetMap contributors ·', 'NYC Open Data ·', 'U.S. Census Bureau']
-  .map((source) => source.replaceAll(' ', '\u00A0'))
+  .map(unbroken)
   .join(' ')
 
 /** The most that the longest source can grow and still fit a line of the narrowest phone. */

@@ -67,7 +67,7 @@ function StationPicker({ onDone }: { onDone: () => void }): ReactNode {
     <>
       <Input
         aria-label="Search stations"
-        placeholder="Station, street or line"
+        placeholder="Station or line"
         autoCorrect={false}
         autoCapitalize="none"
         clearButtonMode="while-editing"

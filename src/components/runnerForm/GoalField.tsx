@@ -104,9 +104,10 @@ export function GoalField({ control, raceYear }: GoalFieldProps): ReactNode {
   )
 }
 
-/** Smaller type for "3:59:59" or "4 hr 5 min", which must fit between the steppers. */
+/** Smaller type for "h:mm", "3:59:59" or "4 hr 5 min", which must fit between the steppers. */
 function fitted({ length }: string): TextStyle {
   const { hero, display, figure } = typeScale
-  const { fontSize, letterSpacing } = length > 7 ? figure : length > 4 ? display : hero
+  const { fontSize, letterSpacing } =
+    length > 7 ? figure : length > 4 || length === 0 ? display : hero
   return { fontSize, letterSpacing, minHeight: hero.lineHeight + space.sm }
 }

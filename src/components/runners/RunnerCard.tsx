@@ -4,7 +4,7 @@ import { Avatar, Card, Column, Icon, Row, Text } from '@/components/shared'
 import { scaleLimits } from '@/constants/typeScale'
 import { atlas } from '@/data/atlas'
 import { startOf, waveOf } from '@/domain/forecast'
-import { formatRaceTime } from '@/domain/format'
+import { formatRaceTime, unbroken } from '@/domain/format'
 import type { Runner } from '@/domain/records'
 import type { RunnerSummary } from '@/domain/runnerSummary'
 import { useDeleteRunner } from '@/hooks/useDeleteRunner'
@@ -41,7 +41,7 @@ export const RunnerCard = memo(function RunnerCard({
               {runner.name}
             </Text>
             <Text variant="caption" tone="quiet">
-              {facts.map((fact) => fact.replaceAll(' ', '\u00a0')).join(' · ')}
+              {facts.map(unbroken).join(' · ')}
             </Text>
           </Column>
           <Icon icon={ChevronRight} />

@@ -19,7 +19,7 @@ export function SummaryWell(summary: RunnerSummary): ReactNode {
           </Text>
         </Column>
         {!!time && (
-          <Column align="end">
+          <Column align="end" style={styles.time}>
             <Text variant="label" tone={tone}>
               {timeLabel}
             </Text>
@@ -42,4 +42,5 @@ export function SummaryWell(summary: RunnerSummary): ReactNode {
 const useStyles = themedStyles((colors) => ({
   urgent: { backgroundColor: colors.warningTint },
   place: { flexGrow: 1 },
+  time: { marginLeft: 'auto' },
 }))

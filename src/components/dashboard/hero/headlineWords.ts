@@ -4,6 +4,7 @@ import {
   formatDate,
   formatMinutes,
   formatRaceTime,
+  unbroken,
   type ClockParts,
   type Format,
 } from '@/domain/format'
@@ -57,7 +58,7 @@ function watchWords(
   return {
     lead: `${lead} · ${spot.name}`,
     figure: { ...format.rangeParts(passing), period: '' },
-    note: `Keep watching until ${until}`,
+    note: `Keep watching until ${unbroken(until)}`,
     sentence: `${lead}: ${runner.name} passes ${spot.name} ${format.range(passing)}, and keep watching until ${until}.`,
     countdown: countdownTo(roundMinute(passing.earliest), now, runner.raceYear),
     warning: mayBeLate ? 'running-late' : undefined,
@@ -74,7 +75,7 @@ function onTheWayWords(
   if (minutesUntil(beThereBy, now) < 0) return watchWords(plan, target, 'On the way', format)
   const countdown = countdownTo(beThereBy, now, runner.raceYear)
   return {
-    lead: 'On the way · be there by',
+    lead: `On the way · ${unbroken('be there by')}`,
     figure: format.clockParts(beThereBy),
     sentence: `On the way to ${target.spot.name}: be there by ${format.clock(beThereBy)}, ${countdown.words}, as ${runner.name} passes ${format.range(target.passing)}.`,
     countdown,
