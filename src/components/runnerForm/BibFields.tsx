@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { Chip, FieldFrame, Input, Row } from '@/components/shared'
 import { bibSwatches, space } from '@/constants/theme'
 import { BIB_COLORS, type BibColor } from '@/domain/records'
 import type { RunnerControl } from '@/hooks/useRunnerForm'
 
 const COLOR_NAMES: Record<BibColor, string> = { blue: 'Blue', orange: 'Orange', pink: 'Pink' }
+const NUMBER_WIDTH = 100
 
 /** The bib's number and color. The colors are checkboxes, since a second tap unsets one. */
 export function BibFields({ control }: { control: RunnerControl }): ReactNode {
@@ -15,6 +16,7 @@ export function BibFields({ control }: { control: RunnerControl }): ReactNode {
     fieldState: { error },
   } = useController({ control, name: 'bib' })
   const { value: chosen, onChange: choose } = useController({ control, name: 'bibColor' }).field
+  const { fontScale } = useWindowDimensions()
 
   return (
     <FieldFrame
@@ -34,7 +36,7 @@ export function BibFields({ control }: { control: RunnerControl }): ReactNode {
           inputMode="numeric"
           enterKeyHint="done"
           autoComplete="off"
-          style={styles.number}
+          style={[styles.number, { width: NUMBER_WIDTH * fontScale }]}
         />
         <Row wrap role="group" aria-label="Bib color" style={[styles.spaced, styles.colors]}>
           {BIB_COLORS.map((color) => (
@@ -57,7 +59,7 @@ export function BibFields({ control }: { control: RunnerControl }): ReactNode {
 
 const styles = StyleSheet.create({
   spaced: { gap: 6 },
-  number: { flexGrow: 3, width: 100 },
+  number: { flexGrow: 3 },
   colors: { flexGrow: 1, flexBasis: 230 },
   color: { flexGrow: 1, paddingHorizontal: space.sm },
 })

@@ -75,7 +75,7 @@ function onTheWayWords(
   if (minutesUntil(beThereBy, now) < 0) return watchWords(plan, target, 'On the way', format)
   const countdown = countdownTo(beThereBy, now, runner.raceYear)
   return {
-    lead: `On the way · ${unbroken('be there by')}`,
+    lead: `On the way · be ${unbroken('there by')}`,
     figure: format.clockParts(beThereBy),
     sentence: `On the way to ${target.spot.name}: be there by ${format.clock(beThereBy)}, ${countdown.words}, as ${runner.name} passes ${format.range(target.passing)}.`,
     countdown,
