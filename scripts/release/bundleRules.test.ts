@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 import { findFaults } from './bundleRules'
 
-const modules = ['/index.ts', '/src/domain/pace.ts', '/node_modules/library/dev/warn.js']
+const modules = ['/App.tsx', '/src/domain/pace.ts', '/node_modules/library/dev/warn.js']
 
 describe('findFaults', () => {
   it.each([
@@ -24,7 +24,7 @@ describe('findFaults', () => {
   it('refuses a source map whose paths it cannot judge', () => {
     const absolute = modules.map((path) => `/home/project${path}`)
     expect(findFaults({ platform: 'web', bytes: 1, modules: absolute })).toEqual([
-      'The web bundle has no /index.ts in its source map.',
+      'The web bundle has no /App.tsx in its source map.',
     ])
   })
 })

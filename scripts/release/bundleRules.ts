@@ -14,7 +14,7 @@ export interface Bundle {
   modules: string[]
 }
 
-const ENTRY_MODULE = '/index.ts'
+const ROOT_MODULE = '/App.tsx'
 const UNSHIPPED_MODULE = /^\/(test|dev|e2e)\//
 
 /** The reasons why a bundle cannot be released. */
@@ -25,6 +25,6 @@ export function findFaults({ platform, bytes, modules }: Bundle): string[] {
     .map((path) => `holds ${path}`)
   if (excess > 0) faults.push(`is ${excess} bytes over its budget`)
   // Were the maps to name modules another way, the check above would pass anything.
-  if (!modules.includes(ENTRY_MODULE)) faults.push(`has no ${ENTRY_MODULE} in its source map`)
+  if (!modules.includes(ROOT_MODULE)) faults.push(`has no ${ROOT_MODULE} in its source map`)
   return faults.map((fault) => `The ${platform} bundle ${fault}.`)
 }
