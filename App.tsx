@@ -9,7 +9,7 @@ import { useAlertTaps, useAlertWatch } from '@/hooks/useAlertWatch'
 import { useAppFonts } from '@/hooks/useAppFonts'
 import { useRunningClock } from '@/hooks/useClock'
 import { useLocationWatch } from '@/hooks/useLocation'
-import { useSettings } from '@/hooks/useSettings'
+import { useSetting } from '@/hooks/useSetting'
 import { useLoadedData } from '@/hooks/useStorage'
 import { openRunner } from '@/navigation/openRunner'
 import { RootNavigator } from '@/navigation/RootNavigator'
@@ -35,7 +35,7 @@ export function App(): ReactNode {
 }
 
 function LoadedApp({ startAtHome }: { startAtHome: boolean }): ReactNode {
-  const [{ onboarded }] = useSettings()
+  const [onboarded] = useSetting('onboarded')
   return (
     <>
       <Watchers />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { AlertsPage } from '@/components/welcome/AlertsPage'
 import { IntroPage } from '@/components/welcome/IntroPage'
 import { LocationPage } from '@/components/welcome/LocationPage'
-import { useSettings } from '@/hooks/useSettings'
+import { useSetting } from '@/hooks/useSetting'
 import { guarded } from '@/hooks/useTapGuard'
 import { useAppNavigation } from '@/navigation/routes'
 import { present } from '@/utils/lists'
@@ -19,7 +19,7 @@ export const WELCOME_PAGES = [
 export function WelcomeScreen(): ReactNode {
   const navigation = useAppNavigation()
   const route = useRoute()
-  const [, changeSettings] = useSettings()
+  const [, setOnboarded] = useSetting('onboarded')
   const index = WELCOME_PAGES.findIndex(({ name }) => name === route.name)
   const { Page } = present(WELCOME_PAGES[index], 'welcome page')
   const before = WELCOME_PAGES[index - 1]
@@ -29,7 +29,7 @@ export function WelcomeScreen(): ReactNode {
     // A prompt can be answered after its page was left.
     if (!navigation.isFocused()) return
     if (after) navigation.navigate(after.name)
-    else changeSettings({ onboarded: true })
+    else setOnboarded(true)
   }
 
   return (

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react'
 import { AlertSettings } from '@/components/alerts/AlertSettings'
 import { ALERT_ICONS } from '@/components/alerts/icons'
 import { SectionLabel, ToggleRow } from '@/components/shared'
-import { useSettings } from '@/hooks/useSettings'
+import { useSetting } from '@/hooks/useSetting'
 import { MinutesRow } from './MinutesRow'
 
 export function AlertSection(): ReactNode {
-  const [settings, change] = useSettings()
+  const [finishAlert, setFinishAlert] = useSetting('finishAlert')
   return (
     <>
       <SectionLabel>Alerts</SectionLabel>
@@ -22,8 +22,8 @@ export function AlertSection(): ReactNode {
           icon={ALERT_ICONS.finish}
           title="Finish alert"
           subtitle="Rings when a runner should be finishing."
-          value={settings.finishAlert}
-          onChange={(finishAlert) => change({ finishAlert })}
+          value={finishAlert}
+          onChange={setFinishAlert}
         />
       </AlertSettings>
     </>

@@ -11,11 +11,16 @@ export interface RowWords {
 }
 
 /** A setting whose control sits beside its words where there is room, and else beneath them. */
-export function ControlRow({ children, ...words }: RowWords & { children: ReactNode }): ReactNode {
+export function ControlRow({
+  icon,
+  title,
+  subtitle,
+  children,
+}: RowWords & { children: ReactNode }): ReactNode {
   return (
     <Row wrap gap="md" style={styles.row}>
       <View style={styles.words}>
-        <ListRow {...words} />
+        <ListRow icon={icon} title={title} subtitle={subtitle} />
       </View>
       <View style={styles.control}>{children}</View>
     </Row>

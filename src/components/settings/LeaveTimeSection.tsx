@@ -2,12 +2,12 @@ import Hourglass from 'lucide-react-native/icons/hourglass'
 import TrainFront from 'lucide-react-native/icons/train-front'
 import type { ReactNode } from 'react'
 import { GroupedCard, SectionLabel, ToggleRow } from '@/components/shared'
-import { useSettings } from '@/hooks/useSettings'
+import { useSetting } from '@/hooks/useSetting'
 import { MinutesRow } from './MinutesRow'
 import { StartingStationRow } from './StartingStationRow'
 
 export function LeaveTimeSection(): ReactNode {
-  const [settings, change] = useSettings()
+  const [allowances, setAllowances] = useSetting('allowances')
   return (
     <>
       <SectionLabel>Leave times</SectionLabel>
@@ -23,8 +23,8 @@ export function LeaveTimeSection(): ReactNode {
           icon={TrainFront}
           title="Allow for train waits and early runners"
           subtitle="Leave a little earlier, in case you just miss a train or they're ahead."
-          value={settings.allowances}
-          onChange={(allowances) => change({ allowances })}
+          value={allowances}
+          onChange={setAllowances}
         />
       </GroupedCard>
     </>

@@ -4,7 +4,7 @@ import { Stepper } from '@/components/shared'
 import { radius } from '@/constants/theme'
 import { LIMITS } from '@/domain/records'
 import { themedStyles } from '@/hooks/useColors'
-import { useSettings } from '@/hooks/useSettings'
+import { useSetting } from '@/hooks/useSetting'
 import { ControlRow, type RowWords } from './ControlRow'
 
 interface MinutesRowProps extends RowWords {
@@ -14,7 +14,7 @@ interface MinutesRowProps extends RowWords {
 /** A setting that is a number of minutes. */
 export function MinutesRow({ setting, ...row }: MinutesRowProps): ReactNode {
   const styles = useStyles()
-  const [settings, change] = useSettings()
+  const [minutes, setMinutes] = useSetting(setting)
   return (
     <ControlRow {...row}>
       <View style={styles.track}>
@@ -22,8 +22,8 @@ export function MinutesRow({ setting, ...row }: MinutesRowProps): ReactNode {
           {...LIMITS[setting]}
           label={row.title.toLowerCase()}
           unit="min"
-          value={settings[setting]}
-          onChange={(minutes) => change({ [setting]: minutes })}
+          value={minutes}
+          onChange={setMinutes}
         />
       </View>
     </ControlRow>

@@ -2,7 +2,7 @@ import Ruler from 'lucide-react-native/icons/ruler'
 import type { ReactNode } from 'react'
 import { ChoiceGroup, GroupedCard, SectionLabel, type Choice } from '@/components/shared'
 import type { Units } from '@/domain/records'
-import { useSettings } from '@/hooks/useSettings'
+import { useSetting } from '@/hooks/useSetting'
 import { ControlRow } from './ControlRow'
 
 const UNITS: readonly Choice<Units>[] = [
@@ -11,7 +11,7 @@ const UNITS: readonly Choice<Units>[] = [
 ]
 
 export function UnitSection(): ReactNode {
-  const [settings, change] = useSettings()
+  const [units, setUnits] = useSetting('units')
   return (
     <>
       <SectionLabel>Display</SectionLabel>
@@ -21,8 +21,8 @@ export function UnitSection(): ReactNode {
             variant="segmented"
             label="Units"
             choices={UNITS}
-            value={settings.units}
-            onChange={(units) => change({ units })}
+            value={units}
+            onChange={setUnits}
           />
         </ControlRow>
       </GroupedCard>
