@@ -37,48 +37,55 @@ interface ChoicesSheetProps {
 }
 
 export function ChoicesSheet({ outcome, refusals, onClose }: ChoicesSheetProps): ReactNode {
+  return (
+    <Sheet open title="Your choices" subtitle={outcome} onClose={onClose}>
+      <Choices refusals={refusals} />
+    </Sheet>
+  )
+}
+
+/** A component of its own, so that a tap on a choice does not render the sheet around it. */
+function Choices({ refusals }: Pick<ChoicesSheetProps, 'refusals'>): ReactNode {
   const { choices, choose, chooseSpot } = useDayChoices()
   const shown = useAfterPaint(spots) ?? spots.slice(0, FIRST_SPOTS)
   return (
-    <Sheet open title="Your choices" subtitle={outcome} onClose={onClose}>
-      <Column gap="md">
-        <SectionLabel>Most stops</SectionLabel>
-        <ChoiceGroup
-          label="Most stops"
-          variant="segmented"
-          choices={STOP_LIMITS}
-          value={choices.maxStops ?? NO_LIMIT}
-          onChange={(limit) => choose({ maxStops: limit === NO_LIMIT ? null : limit })}
+    <Column gap="md">
+      <SectionLabel>Most stops</SectionLabel>
+      <ChoiceGroup
+        label="Most stops"
+        variant="segmented"
+        choices={STOP_LIMITS}
+        value={choices.maxStops ?? NO_LIMIT}
+        onChange={(limit) => choose({ maxStops: limit === NO_LIMIT ? null : limit })}
+      />
+      <GroupedCard>
+        <ToggleRow
+          title="End at the finish"
+          value={choices.endAtFinish}
+          onChange={(endAtFinish) => choose({ endAtFinish })}
         />
-        <GroupedCard>
-          <ToggleRow
-            title="End at the finish"
-            value={choices.endAtFinish}
-            onChange={(endAtFinish) => choose({ endAtFinish })}
-          />
-          <ToggleRow
-            title="Step-free spots only"
-            subtitle={STEP_FREE_CAVEAT}
-            value={choices.stepFree}
-            onChange={(stepFree) => choose({ stepFree })}
-          />
-        </GroupedCard>
-        <SectionLabel>Pin or skip a spot</SectionLabel>
-        <GroupedCard>
-          {shown.map((spot) => {
-            const refusal = refusals.find((each) => each.spot === spot)
-            return (
-              <SpotChoiceRow
-                key={spot.id}
-                spot={spot}
-                choice={choices.spots[spot.id] ?? null}
-                problem={refusal && refusalReason(refusal)}
-                onChange={chooseSpot}
-              />
-            )
-          })}
-        </GroupedCard>
-      </Column>
-    </Sheet>
+        <ToggleRow
+          title="Step-free spots only"
+          subtitle={STEP_FREE_CAVEAT}
+          value={choices.stepFree}
+          onChange={(stepFree) => choose({ stepFree })}
+        />
+      </GroupedCard>
+      <SectionLabel>Pin or skip a spot</SectionLabel>
+      <GroupedCard>
+        {shown.map((spot) => {
+          const refusal = refusals.find((each) => each.spot === spot)
+          return (
+            <SpotChoiceRow
+              key={spot.id}
+              spot={spot}
+              choice={choices.spots[spot.id] ?? null}
+              problem={refusal && refusalReason(refusal)}
+              onChange={chooseSpot}
+            />
+          )
+        })}
+      </GroupedCard>
+    </Column>
   )
 }

@@ -23,26 +23,48 @@ interface ChoiceGroupProps<Value> {
 export function ChoiceGroup<Value>({
   label,
   choices,
-  value: chosen,
+  value,
   onChange,
   variant = 'chips',
 }: ChoiceGroupProps<Value>): ReactNode {
   const styles = useStyles()
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, styles[variant]]}>
-      {choices.map(({ value, spoken, ...content }) => (
-        <Chip
-          key={content.label}
-          {...content}
-          role="radio"
-          aria-label={spoken}
-          aria-checked={value === chosen}
-          selected={value === chosen}
-          onPress={() => onChange(value)}
-          style={[styles.choice, variant === 'segmented' && value !== chosen && styles.bare]}
+      {choices.map((choice) => (
+        <Option
+          key={choice.label}
+          choice={choice}
+          isChosen={choice.value === value}
+          isSegment={variant === 'segmented'}
+          onChange={onChange}
         />
       ))}
     </View>
+  )
+}
+
+interface OptionProps<Value> {
+  choice: Choice<Value>
+  isChosen: boolean
+  isSegment: boolean
+  onChange: (value: Value) => void
+}
+
+/** A component of its own, so that a change draws only the two chips that it touches. */
+function Option<Value>({ choice, isChosen, isSegment, onChange }: OptionProps<Value>): ReactNode {
+  const styles = useStyles()
+  return (
+    <Chip
+      label={choice.label}
+      detail={choice.detail}
+      dot={choice.dot}
+      role="radio"
+      aria-label={choice.spoken}
+      aria-checked={isChosen}
+      selected={isChosen}
+      onPress={() => onChange(choice.value)}
+      style={[styles.choice, isSegment && !isChosen && styles.bare]}
+    />
   )
 }
 
