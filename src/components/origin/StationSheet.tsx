@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import Ship from 'lucide-react-native/icons/ship'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import {
   Button,
@@ -22,6 +22,8 @@ import { SpotCheckIn } from './SpotCheckIn'
 import { StationRow } from './StationRow'
 import { FERRY_ADVICE, FERRY_STATIONS, HUBS } from './suggestions'
 
+const ROWS_ABOVE_KEYBOARD = 6
+
 interface StationSheetProps {
   open: boolean
   onClose: () => void
@@ -42,6 +44,11 @@ function StationPicker({ onDone }: { onDone: () => void }): ReactNode {
   const [byFerry, setByFerry] = useState(false)
   const query = useAfterPaint(typed.trim())
   const found = query ? searchStations(stations, query) : HUBS
+  const isListed = query !== null
+
+  useEffect(() => {
+    if (isListed) prepareSearch(stations)
+  }, [isListed])
 
   function pick(station: Station): void {
     Keyboard.dismiss()
@@ -73,18 +80,18 @@ function StationPicker({ onDone }: { onDone: () => void }): ReactNode {
         clearButtonMode="while-editing"
         enterKeyHint="search"
         value={typed}
-        onFocus={() => prepareSearch(stations)}
         onChangeText={(text) => {
           setTyped(text)
           setByFerry(false)
         }}
       />
       {byFerry && <Notice alert variant="accent" icon={Ship} {...FERRY_ADVICE} />}
-      {query !== null && (
+      {isListed && (
         <SheetList<Station>
           data={byFerry ? FERRY_STATIONS : found}
           keyExtractor={({ id }: Station) => id}
           renderItem={({ item }: { item: Station }) => <StationRow station={item} onPick={pick} />}
+          initialNumToRender={ROWS_ABOVE_KEYBOARD}
           windowSize={3}
           maxToRenderPerBatch={4}
           ItemSeparatorComponent={Divider}
