@@ -4,6 +4,8 @@ import { useDeferredValue } from 'react'
 import { atlas } from '@/data/atlas'
 import { planDay, type BestPlan } from '@/domain/dayPlan/bestPlan'
 import { dayOf } from '@/domain/dayPlan/day'
+import type { DayChoices, Runner } from '@/domain/records'
+import type { Situation } from '@/domain/situation'
 import { floorMinute, isRaceDay, nextRaceYear } from '@/domain/time'
 import { runInSlices } from '@/utils/work'
 import { useDayChoices } from './useDayChoices'
@@ -14,6 +16,15 @@ interface BestPlanState {
   best: BestPlan | undefined
   /** False while `best` answers choices or sightings that have since changed. */
   isCurrent: boolean
+}
+
+/** Lays the day out as part of the work, and so not in the tap that asked for it. */
+function* search(
+  situation: Situation,
+  runners: readonly Runner[],
+  choices: DayChoices,
+): Generator<void, BestPlan> {
+  return yield* planDay(dayOf(atlas, situation, runners), choices)
 }
 
 /** Searches between frames, and only while the calling screen is in view. */
@@ -31,7 +42,7 @@ export function useBestPlan(isWanted = true): BestPlanState {
     queryKey: ['day plan', question, minute],
     queryFn: async ({ signal }) => ({
       question,
-      best: await runInSlices(planDay(dayOf(atlas, situation, planned), choices), signal),
+      best: await runInSlices(search(situation, planned, choices), signal),
     }),
     enabled: isWanted && isFocused && place !== null && planned.length > 0,
     placeholderData: keepPreviousData,
