@@ -55,6 +55,18 @@ for (const [name, scene] of Object.entries(SCENES)) {
   })
 }
 
+test("the browser's Back closes a sheet and stays on its screen", async ({ page }) => {
+  await enter(page, { path: '/', shows: 'days to go' })
+  await page.getByRole('button', { name: 'Add a runner' }).click()
+  await page.getByLabel('Name').fill('Priya')
+  await page.getByRole('button', { name: 'Find it on the bib' }).click()
+  await expect(page.getByRole('dialog')).toBeVisible()
+  await page.goBack()
+  await expect(page.getByRole('dialog')).toBeHidden()
+  await expect(page).toHaveURL('/add')
+  await expect(page.getByLabel('Name')).toHaveValue('Priya')
+})
+
 for (const opener of ['Delete all data', 'Starting station']) {
   test(`the browser's Back closes "${opener}"`, async ({ page }) => {
     await enter(page, { path: '/', shows: 'days to go' })

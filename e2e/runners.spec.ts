@@ -112,3 +112,16 @@ test('a long list mounts few cards, and keeps its place behind another screen', 
   await button(page, 'Cancel').click()
   await expect(name).toBeInViewport({ ratio: 1 })
 })
+
+test('a runner deleted from a changed form leaves it at once', async ({ page }) => {
+  await card(page, 'Maya').click()
+  await button(page, 'Edit runner').click()
+  await page.getByLabel('Name').fill('May')
+  await button(page, 'Delete runner').click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click()
+  await expect(page).toHaveURL('/')
+  await expect(card(page, 'Maya')).toBeHidden()
+})

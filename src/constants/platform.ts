@@ -13,3 +13,6 @@ export const HAS_LIVE_REGIONS = Platform.OS !== 'ios'
 
 /** Lets a browser's keyboard scroll a page. On Android it would merge the page into one element. */
 export const PAGE_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined
+
+/** A browser's Back cannot be caught as Android's is. It shows only as a screen about to be removed. */
+export const HAS_BROWSER_BACK = Platform.OS === 'web'

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
 import { guardPageExit } from '@/services/pageExit'
 import { ask, type Question } from '@/stores/feedbackStore'
+import { useIsCovered } from './useOverlays'
 import { guardTaps } from './useTapGuard'
 
 const DISCARD: Question<boolean> = {
@@ -20,9 +21,11 @@ const DISCARD: Question<boolean> = {
 export function useLeaveGuard(hasChanges: boolean): (leave: () => void) => void {
   const navigation = useNavigation()
   const isDone = useRef(false)
+  // Back then closes the sheet or the dialog, and goes no further.
+  const isCovered = useIsCovered()
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isDone.current || (await ask(DISCARD))) navigation.dispatch(data.action)
+    if (isDone.current || (!isCovered && (await ask(DISCARD)))) navigation.dispatch(data.action)
   })
   useEffect(() => (hasChanges ? guardPageExit() : undefined), [hasChanges])
 

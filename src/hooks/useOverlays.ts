@@ -1,11 +1,20 @@
 import { useEffectEvent, useId, useLayoutEffect } from 'react'
+import { HAS_BROWSER_BACK } from '@/constants/platform'
 import { catchBackButton } from '@/services/backButton'
 import { dismissToast } from '@/stores/feedbackStore'
 import { addOverlay, closeOverlays, useOverlayStore } from '@/stores/overlayStore'
 import { guardTaps } from './useTapGuard'
 
-/** For a navigator's screens. A browser's Back leaves one even while a sheet or dialog is open. */
-export const OVERLAY_LISTENERS = { blur: closeOverlays }
+/** For a navigator's screens. Between tabs, a browser's Back removes no screen and cannot be held. */
+export const OVERLAY_LISTENERS = {
+  blur: closeOverlays,
+  beforeRemove(removal: { preventDefault: () => void }): void {
+    const top = useOverlayStore.getState().open.at(-1)
+    if (!HAS_BROWSER_BACK || !top) return
+    removal.preventDefault()
+    top.close()
+  },
+}
 
 /** Counts the caller as an open overlay that Back closes, and tells whether it is the top one. */
 export function useOverlay(onClose: () => void): { isTop: boolean } {
