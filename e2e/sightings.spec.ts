@@ -65,3 +65,35 @@ test('a spectator without location records, corrects and adds to their sightings
     await expect(sawThem).toContainText('Williamsburg')
   })
 })
+
+test("the browser's Back and reload lose neither a typed split nor a tap's time", async ({
+  page,
+}) => {
+  const button = (name: string | RegExp) => page.getByRole('button', { name })
+  await page.clock.install({ time: at('11:11') })
+  await seed(page, someData())
+  await page.goto('/')
+  await button(/^Maya/).tap()
+
+  await button('Add a split').tap()
+  await page.getByRole('textbox', { name: 'Mark' }).fill('mile 5')
+  await page.goBack()
+  await expect(page.getByRole('dialog')).toBeHidden()
+  await expect(page).toHaveURL('/runner/maya')
+  await button('Add a split').tap()
+  await expect(page.getByRole('textbox', { name: 'Mark' })).toHaveValue('mile 5')
+  await button('Close').tap()
+
+  await button('Change spot').tap()
+  await page.getByRole('radio', { name: 'Sunset Park' }).tap()
+  await button('I saw them pass here').tap()
+  await expect(button('Yes, Wave 3')).toBeVisible()
+  const asked = page.waitForEvent('dialog')
+  await page.evaluate(() => void setTimeout(() => location.reload()))
+  await (await asked).dismiss()
+  await button('Yes, Wave 3').tap()
+  await expect(page.getByText(/^Seen at Sunset Park, 11:11\sAM/)).toBeVisible()
+
+  await page.goBack()
+  await expect(page).toHaveURL('/')
+})

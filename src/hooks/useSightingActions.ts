@@ -15,9 +15,10 @@ import { nextPrompt, refusalPrompt, type Reply } from '@/domain/sightings/sighti
 import { confirmationOf, refusalMessage, sightingLabel } from '@/domain/sightings/sightingWords'
 import { confirmByTouch } from '@/services/haptics'
 import { newId } from '@/services/ids'
+import { guardPageExit } from '@/services/pageExit'
 import { tick } from '@/stores/clockStore'
 import { currentSituation } from '@/stores/currentSituation'
-import { ask, dismissToast, toast, useFeedbackStore } from '@/stores/feedbackStore'
+import { ask, dismissToast, toast, useFeedbackStore, type Question } from '@/stores/feedbackStore'
 import { currentData, edit } from '@/stores/userDataStore'
 import { useFormat } from './useFormat'
 import { askForSpot, askForStart } from './useSightingFollowUp'
@@ -65,16 +66,23 @@ async function draftAfter(
   return reply
 }
 
+/** The sighting is not saved yet, so a browser asks before it reloads or closes the page. */
+function askAbout(
+  draft: SightingDraft,
+  runner: Runner,
+  prompt: Question<Reply>,
+): Promise<SightingDraft | null> {
+  return ask(prompt)
+    .then((reply) => draftAfter(reply, runner, draft))
+    .finally(guardPageExit())
+}
+
 /** Reviews the draft afresh after each answer, and saves it once nothing is left to ask. */
 async function record(format: Format, runner: Runner, draft: SightingDraft): Promise<Outcome> {
   const now = tick()
   const message = refusalMessage(atlas, format, draft.runner, draft.sighting.seenAt, now)
   if (message) {
-    const moved = await draftAfter(
-      await ask(refusalPrompt({ atlas, format, draft }, message)),
-      runner,
-      draft,
-    )
+    const moved = await askAbout(draft, runner, refusalPrompt({ atlas, format, draft }, message))
     return moved ? record(format, runner, moved) : 'refused'
   }
 
@@ -87,7 +95,7 @@ async function record(format: Format, runner: Runner, draft: SightingDraft): Pro
   }
   // An earlier Undo would change the very sightings that the question is about.
   dismissToast()
-  const answered = await draftAfter(await ask(prompt), runner, draft)
+  const answered = await askAbout(draft, runner, prompt)
   return answered ? record(format, runner, answered) : 'dismissed'
 }
 
