@@ -37,15 +37,18 @@ function isLeftOf(a: LatLng, b: LatLng, point: LatLng): boolean {
 export function countCrossings(from: LatLng, to: LatLng, path: readonly LatLng[]): number {
   let count = 0
   let previous: LatLng | undefined
+  let wasLeft = false
   for (const point of path) {
+    const isLeft = isLeftOf(from, to, point)
     if (
       previous &&
-      isLeftOf(from, to, previous) !== isLeftOf(from, to, point) &&
+      isLeft !== wasLeft &&
       isLeftOf(previous, point, from) !== isLeftOf(previous, point, to)
     ) {
       count++
     }
     previous = point
+    wasLeft = isLeft
   }
   return count
 }

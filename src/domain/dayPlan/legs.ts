@@ -1,4 +1,5 @@
 // The leg rule: whether there is time to get from one chance to another. See docs/day-plan.md.
+import type { Spot } from '../atlas'
 import { passingAt, type Passing } from '../forecast'
 import { isInTime, journeyFor, tripTo, type Journey } from '../journey'
 import { spotOrigin } from '../origin'
@@ -12,6 +13,8 @@ export interface Leg {
   /** From when the spectator is free to go until they must. */
   slackMinutes: number
 }
+
+type Way = Pick<Journey, 'origin' | 'trip'>
 
 /** When a runner who is on time goes by. One who is overdue can come no sooner than now. */
 export function expectedAt({ situation }: Day, { passing }: Chance): Instant {
@@ -32,17 +35,25 @@ export function firstLeg({ situation }: Day, { journey, state }: Chance): Leg {
   return { journey, works: state === 'reachable', slackMinutes }
 }
 
+function wayBetween({ atlas, situation }: Day, from: Spot, { spot, runner }: Chance): Way {
+  const origin = spotOrigin(atlas, from)
+  return { origin, trip: tripTo(atlas, origin, spot, runner, situation.settings) }
+}
+
 /**
  * A runner who is early at one spot is early at the next, so a leg that follows one runner starts
  * when they pass. One runner says nothing about another, so any other waits out the watch window.
  */
-export function legBetween(day: Day, from: Chance, to: Chance): Leg {
+export function legBetween(
+  day: Day,
+  from: Chance,
+  to: Chance,
+  { origin, trip }: Way = wayBetween(day, from.spot, to),
+): Leg {
   const { settings } = day.situation
   const isSameRunner = from.runner === to.runner
   const freeAt = isSameRunner ? expectedAt(day, from) : from.passing.watchUntil
   const passing = isSameRunner ? passingAfterSighting(day, from, to) : to.passing
-  const origin = spotOrigin(day.atlas, from.spot)
-  const trip = tripTo(day.atlas, origin, to.spot, to.runner, settings)
   const journey = journeyFor(origin, trip, passing, settings)
   return {
     journey,
@@ -65,11 +76,14 @@ export function soundLegsTo(day: Day, to: Chance): (from: Chance) => Leg {
       seenAt: expectedAt(day, earlier),
       passing: passingAfterSighting(day, earlier, to),
     }))
+  // By the spot's order. The way from a spot is the same whoever was seen there.
+  const ways: Way[] = []
 
   return (from) => {
-    const leg = legBetween(day, from, to)
+    const way = (ways[from.spot.order] ??= wayBetween(day, from.spot, to))
+    const leg = legBetween(day, from, to, way)
     if (!leg.works || from.runner === to.runner) return leg
-    const { origin, trip } = leg.journey
+    const { origin, trip } = way
     const freeAt = expectedAt(day, from)
     const survives = outlooks.every(
       ({ seenAt, passing }) =>
