@@ -12,14 +12,15 @@ export function useSituation(): Situation {
   return useSnapshot().situation
 }
 
-/** Gives nothing for a runner who was deleted. */
-export function usePlan(runnerId: string): RunnerPlan | undefined {
-  const { situation, runners } = useSnapshot()
-  const runner = runners.find(({ id }) => id === runnerId)
-  return runner && planRunner(atlas, situation, runner)
+/** Plans a runner when asked, so that a long list pays only for the rows that it draws. */
+export function usePlanner(): (runner: Runner) => RunnerPlan {
+  const situation = useSituation()
+  return (runner) => planRunner(atlas, situation, runner)
 }
 
-export function usePlans(): RunnerPlan[] {
-  const { situation, runners } = useSnapshot()
-  return runners.map((runner) => planRunner(atlas, situation, runner))
+/** Gives nothing for a runner who was deleted. */
+export function usePlan(runnerId: string): RunnerPlan | undefined {
+  const planOf = usePlanner()
+  const runner = useRunners().find(({ id }) => id === runnerId)
+  return runner && planOf(runner)
 }

@@ -4,25 +4,29 @@ import { Card, Text } from '@/components/shared'
 import { radius, space } from '@/constants/theme'
 import { formatCount } from '@/domain/format'
 import { estimatedMeters } from '@/domain/pace'
-import type { RunnerPlan } from '@/domain/plan'
 import { daysUntilRace, nextRaceYear } from '@/domain/time'
 import { useNow } from '@/hooks/useClock'
 import { themedStyles } from '@/hooks/useColors'
+import { useEntrants } from '@/hooks/useNextRace'
 
 interface CourseCardProps {
-  plans: readonly RunnerPlan[]
   /** Rows under the map. */
   children?: ReactNode
 }
 
 /** The next race's course, with everyone who has started where they should be by now. */
-export function CourseCard({ plans, children }: CourseCardProps): ReactNode {
+export function CourseCard({ children }: CourseCardProps): ReactNode {
   const styles = useStyles()
   const now = useNow()
   const raceYear = nextRaceYear(now)
-  const started = plans.flatMap(({ runner, progress }, colorIndex) =>
-    runner.raceYear === raceYear && now >= progress.start
-      ? { id: runner.id, name: runner.name, colorIndex, meters: estimatedMeters(progress, now) }
+  const started = useEntrants().flatMap(({ runner, progress, index }) =>
+    now >= progress.start
+      ? {
+          id: runner.id,
+          name: runner.name,
+          colorIndex: index,
+          meters: estimatedMeters(progress, now),
+        }
       : [],
   )
   const days = daysUntilRace(raceYear, now)

@@ -6,7 +6,7 @@ import { space } from '@/constants/theme'
 import { summarizeRunner } from '@/domain/runnerSummary'
 import { useContentStyle } from '@/hooks/useContentStyle'
 import { useFormat, useIsAwayFromNewYork } from '@/hooks/useFormat'
-import { usePlans } from '@/hooks/usePlan'
+import { usePlanner, useRunners } from '@/hooks/usePlan'
 import { CourseCard } from './CourseCard'
 import { RunnerCard } from './RunnerCard'
 
@@ -21,27 +21,28 @@ interface RunnerListProps {
 const UNANCHORED = { disabled: true }
 
 export function RunnerList({ onOpen, underMap }: RunnerListProps): ReactNode {
-  const plans = usePlans()
+  const runners = useRunners()
+  const planOf = usePlanner()
   const format = useFormat()
   const isAway = useIsAwayFromNewYork()
   return (
     <FlashList
-      data={plans}
-      keyExtractor={({ runner }) => runner.id}
+      data={runners}
+      keyExtractor={({ id }) => id}
       contentContainerStyle={useContentStyle()}
       maintainVisibleContentPosition={UNANCHORED}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
-          <CourseCard plans={plans}>{underMap}</CourseCard>
+          <CourseCard>{underMap}</CourseCard>
           <SectionLabel>{isAway ? 'Your runners · New York time' : 'Your runners'}</SectionLabel>
         </Column>
       }
-      renderItem={({ item: plan, index }) => (
+      renderItem={({ item: runner, index }) => (
         <RunnerCard
-          runner={plan.runner}
+          runner={runner}
           index={index}
           onOpen={onOpen}
-          {...summarizeRunner(plan, format)}
+          {...summarizeRunner(planOf(runner), format)}
         />
       )}
       ListFooterComponent={
