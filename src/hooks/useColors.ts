@@ -13,15 +13,14 @@ export function useColors(): Colors {
   return palettes[useScheme()]
 }
 
-/** Builds a style sheet once for each scheme, and returns the hook that picks the current one. */
+/** Returns the hook that gives the current scheme's style sheet, which is built on first use. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(build(palettes.light)),
-    dark: StyleSheet.create(build(palettes.dark)),
-  }
+  const sheets: Partial<Record<Scheme, Styles>> = {}
+  const sheetFor = (scheme: Scheme): Styles =>
+    (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])))
   return function useStyles() {
-    return sheets[useScheme()]
+    return sheetFor(useScheme())
   }
 }
