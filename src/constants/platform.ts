@@ -1,4 +1,4 @@
-import { Platform, type KeyboardTypeOptions } from 'react-native'
+import { Platform, type KeyboardTypeOptions, type ViewStyle } from 'react-native'
 
 /** The number pads have no colon. These are the keyboards that show digits beside one. */
 export const TIME_KEYBOARD = Platform.select<KeyboardTypeOptions>({
@@ -16,3 +16,6 @@ export const PAGE_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined
 
 /** A browser's Back cannot be caught as Android's is. It shows only as a screen about to be removed. */
 export const HAS_BROWSER_BACK = Platform.OS === 'web'
+
+/** Lets a browser move a box as it is. Otherwise it paints all that is in the box again. */
+export const MOVES_WHOLE = Platform.select<ViewStyle>({ web: { transform: 'translateX(0)' } })

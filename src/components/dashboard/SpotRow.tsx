@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Badge, NumberDot, Text, Touchable } from '@/components/shared'
 import { STATE_BADGES } from '@/components/spot/stateBadges'
+import { MOVES_WHOLE } from '@/constants/platform'
 import { radius, space } from '@/constants/theme'
 import type { Spot } from '@/domain/atlas'
 import { themedStyles } from '@/hooks/useColors'
@@ -87,6 +88,7 @@ export const SpotRow = memo(function SpotRow({
 
 const useStyles = themedStyles((colors) => ({
   slice: {
+    ...MOVES_WHOLE,
     paddingLeft: space.lg,
     borderLeftWidth: 1,
     borderRightWidth: 1,

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { MOVES_WHOLE } from '@/constants/platform'
 import { radius, space } from '@/constants/theme'
 import { themedStyles } from '@/hooks/useColors'
 import { Column, type LayoutProps } from './Layout'
@@ -22,6 +23,7 @@ export function Well({ style, ...rest }: LayoutProps): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   card: {
+    ...MOVES_WHOLE,
     backgroundColor: colors.card,
     borderColor: colors.border,
     borderWidth: 1,
