@@ -1,3 +1,4 @@
+export { AfterPaint } from './AfterPaint'
 export { Avatar } from './Avatar'
 export { Badge } from './Badge'
 export { Button } from './Button'

@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { Button, Metric, Row, TextLink } from '@/components/shared'
+import { AfterPaint, Button, Metric, Row, TextLink } from '@/components/shared'
 import { space } from '@/constants/theme'
 import { shortSide } from '@/domain/directions/sideWords'
 import { NextMoveRow } from './NextMoveRow'
@@ -43,7 +43,9 @@ export function AtSpot({
           onPress={actions.changeOrigin}
         />
       </Row>
-      {nextMove && <NextMoveRow move={nextMove} onOpen={actions.openSpot} />}
+      <AfterPaint>
+        {nextMove && <NextMoveRow move={nextMove} onOpen={actions.openSpot} />}
+      </AfterPaint>
     </>
   )
 }

@@ -1,6 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import type { ReactNode } from 'react'
-import { Button, Text } from '@/components/shared'
+import { AfterPaint, Button, Text } from '@/components/shared'
 import { ceilMinute, floorMinute, MINUTE } from '@/domain/time'
 import { useFormat } from '@/hooks/useFormat'
 import { Reunion } from './Reunion'
@@ -43,8 +43,10 @@ export function FinishArea({
           />
         </>
       )}
-      {slipped && !isOfferedAlready && <SlippedOffer move={slipped} onSetOff={actions.setOff} />}
-      <Reunion progress={plan.progress} onOpenGuide={actions.openFinishGuide} />
+      <AfterPaint>
+        {slipped && !isOfferedAlready && <SlippedOffer move={slipped} onSetOff={actions.setOff} />}
+        <Reunion progress={plan.progress} onOpenGuide={actions.openFinishGuide} />
+      </AfterPaint>
     </>
   )
 }

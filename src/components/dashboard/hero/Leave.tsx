@@ -1,8 +1,9 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import Footprints from 'lucide-react-native/icons/footprints'
 import type { ReactNode } from 'react'
-import { Button, Notice } from '@/components/shared'
+import { AfterPaint, Button, Notice } from '@/components/shared'
 import { isRaceDay } from '@/domain/time'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { SlippedOffer } from './SlippedOffer'
 import { TripBreakdown } from './TripBreakdown'
 import type { HeroProps } from './types'
@@ -18,15 +19,19 @@ export function Leave({
   actions: { setOff },
 }: HeroProps<'leave'>): ReactNode {
   const { trip } = target.journey
+  // A new leave time is painted first, and its parts a frame later.
+  const explained = useAfterPaint(target) ?? target
   const isToday = isRaceDay(plan.runner.raceYear, plan.now)
   return (
     <>
       {trip.kind !== 'subway' && <Notice icon={Footprints} message={WITHOUT_A_TRAIN[trip.kind]} />}
-      {trip.kind !== 'none' && <TripBreakdown move={target} startInFull={!isToday} />}
+      {explained.journey.trip.kind !== 'none' && (
+        <TripBreakdown move={explained} startInFull={!isToday} />
+      )}
       {isToday && (
         <Button label="On my way" trailingIcon={ArrowRight} onPress={() => setOff(target)} />
       )}
-      {slipped && <SlippedOffer move={slipped} onSetOff={setOff} />}
+      <AfterPaint>{slipped && <SlippedOffer move={slipped} onSetOff={setOff} />}</AfterPaint>
     </>
   )
 }

@@ -1,14 +1,12 @@
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check'
 import type { ReactNode } from 'react'
-import { Button, Notice, Row } from '@/components/shared'
+import { AfterPaint, Button, Notice, Row } from '@/components/shared'
 import { WayThere } from '@/components/trip/WayThere'
 import { minutesUntil, roundMinute } from '@/domain/time'
-import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { NextMoveRow } from './NextMoveRow'
 import type { HeroProps } from './types'
 
 export function OnTheWay({ plan, hero, actions }: HeroProps<'on-the-way'>): ReactNode {
-  const hasPainted = useAfterPaint(true)
   const { runner, now } = plan
   const { target, dueAt, nextMove } = hero
   const { spot, passing } = target
@@ -22,8 +20,10 @@ export function OnTheWay({ plan, hero, actions }: HeroProps<'on-the-way'>): Reac
         <Button grow icon={MapPinCheck} label="I'm here" onPress={() => actions.arriveAt(spot)} />
         <Button grow variant="outline" label="Cancel trip" onPress={actions.cancelTrip} />
       </Row>
-      {hasPainted && <WayThere move={target} bibColor={runner.bibColor} />}
-      {hasPainted && nextMove && <NextMoveRow move={nextMove} onOpen={actions.openSpot} />}
+      <AfterPaint>
+        <WayThere move={target} bibColor={runner.bibColor} />
+        {nextMove && <NextMoveRow move={nextMove} onOpen={actions.openSpot} />}
+      </AfterPaint>
     </>
   )
 }
