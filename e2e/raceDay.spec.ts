@@ -94,3 +94,15 @@ test('a whole race day, from the start to the reunion', async ({ page, context }
     await expect(page).toHaveURL(/\/info/)
   })
 })
+
+test('the top card follows a star that is tapped far below it', async ({ page }) => {
+  await page.clock.install({ time: at('10:35') })
+  await seed(page, someData())
+  await page.goto('/runner/maya')
+  const target = page.getByRole('button', { name: /^Map and directions/ })
+  await expect(target).not.toHaveAccessibleName(/finish/i)
+
+  await page.getByRole('checkbox', { name: /^Stop at .*finish/i }).tap()
+  await expect(target).not.toBeInViewport()
+  await expect(target).toHaveAccessibleName(/finish/i)
+})

@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
 import { FollowedPlanNotice } from '@/components/dayPlan/FollowedPlanNotice'
 import { StationSheet } from '@/components/origin/StationSheet'
 import { IconButton, Screen, ScreenHeader } from '@/components/shared'
@@ -10,6 +11,7 @@ import type { Sighting } from '@/domain/records'
 import { daysUntilRace } from '@/domain/time'
 import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useFormat } from '@/hooks/useFormat'
+import { useScrolledPast } from '@/hooks/useScrolledPast'
 import { useSightingActions } from '@/hooks/useSightingActions'
 import { guarded } from '@/hooks/useTapGuard'
 import { useTripActions } from '@/hooks/useTripActions'
@@ -35,6 +37,11 @@ function needsBar({ hero, runner, progress, now }: RunnerPlan): boolean {
 export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardLinks }): ReactNode {
   // The hero card answers first, and what lies under it follows a frame later.
   const settled = useAfterPaint(plan)
+  // Out of sight, the card waits too, so that a tapped star answers first.
+  const { isPast, onLayout, onScroll } = useScrolledPast()
+  const heroPlan = isPast && settled ? settled : plan
+  // The bar comes a frame late but goes at once, so that there are never two sighting buttons.
+  const hasBar = settled !== null && needsBar(settled) && needsBar(plan)
   const { runner } = plan
   const format = useFormat()
   const trip = useTripActions()
@@ -66,11 +73,13 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
             actions={<IconButton icon={Pencil} label="Edit runner" onPress={links.editRunner} />}
           />
         }
-        footer={settled && needsBar(plan) && <SightingBar plan={settled} />}
+        footer={hasBar && <SightingBar plan={settled} />}
       >
-        <SpotList plan={settled} onOpen={links.openSpot} onEdit={editSighting}>
+        <SpotList plan={settled} onOpen={links.openSpot} onEdit={editSighting} onScroll={onScroll}>
           <FollowedPlanNotice runnerId={runner.id} onOpenPlan={links.openDayPlan} />
-          <NextStepCard plan={plan} actions={actions} />
+          <View onLayout={onLayout}>
+            <NextStepCard plan={heroPlan} actions={actions} />
+          </View>
           {settled && <UnderTheHero plan={settled} onAddSplit={addSplit} onEdit={editSighting} />}
           {settled && <ListHeading plan={plan} />}
         </SpotList>

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import { createContext, useContext, type ReactNode } from 'react'
+import type { ScrollViewProps } from 'react-native'
 import { Column } from '@/components/shared'
 import type { Spot } from '@/domain/atlas'
 import type { RunnerPlan } from '@/domain/plan'
@@ -22,6 +23,7 @@ interface SpotListProps {
   plan: RunnerPlan | null
   onOpen: (spot: Spot) => void
   onEdit: (sighting: Sighting) => void
+  onScroll: ScrollViewProps['onScroll']
   /** The cards that scroll above the spots. */
   children: ReactNode
 }
@@ -41,7 +43,7 @@ export function SpotList({ children, ...rows }: SpotListProps): ReactNode {
   )
 }
 
-function Rows({ plan, onOpen, onEdit }: Omit<SpotListProps, 'children'>): ReactNode {
+function Rows({ plan, onOpen, onEdit, onScroll }: Omit<SpotListProps, 'children'>): ReactNode {
   const format = useFormat()
   const stacked = useTextRoom() < ROOMY_WIDTH
   return (
@@ -51,6 +53,7 @@ function Rows({ plan, onOpen, onEdit }: Omit<SpotListProps, 'children'>): ReactN
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       contentContainerStyle={useContentStyle()}
+      onScroll={onScroll}
       ListHeaderComponent={Header}
       renderItem={({ item, index }) =>
         plan && (
