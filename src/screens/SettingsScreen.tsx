@@ -6,15 +6,13 @@ import { DeleteDataCard } from '@/components/settings/DeleteDataCard'
 import { LeaveTimeSection } from '@/components/settings/LeaveTimeSection'
 import { PermissionSection } from '@/components/settings/PermissionSection'
 import { UnitSection } from '@/components/settings/UnitSection'
-import { Notice, Screen, ScreenHeader } from '@/components/shared'
-import { useAfterPaint } from '@/hooks/useAfterPaint'
+import { AfterPaint, Notice, Screen, ScreenHeader } from '@/components/shared'
 import { useIsRehearsing } from '@/hooks/useRehearsal'
 import { useAppNavigation } from '@/navigation/routes'
 
 export function SettingsScreen(): ReactNode {
   const navigation = useAppNavigation()
   const isRehearsing = useIsRehearsing()
-  const hasPainted = useAfterPaint(true)
   return (
     <Screen header={<ScreenHeader large title="Settings" />}>
       {isRehearsing && (
@@ -22,15 +20,13 @@ export function SettingsScreen(): ReactNode {
       )}
       <RehearseCard onStarted={() => navigation.navigate('Tabs', { screen: 'Runners' })} />
       <LeaveTimeSection />
-      {hasPainted && (
-        <>
-          <AlertSection />
-          <UnitSection />
-          <PermissionSection />
-          <AboutSection onOpen={() => navigation.navigate('About')} />
-          <DeleteDataCard />
-        </>
-      )}
+      <AfterPaint>
+        <AlertSection />
+        <UnitSection />
+        <PermissionSection />
+        <AboutSection onOpen={() => navigation.navigate('About')} />
+        <DeleteDataCard />
+      </AfterPaint>
     </Screen>
   )
 }

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share'
 import { type ReactNode } from 'react'
 import { SpotMap } from '@/components/map'
-import { Card, IconButton, Screen, ScreenHeader } from '@/components/shared'
+import { AfterPaint, Card, IconButton, Screen, ScreenHeader } from '@/components/shared'
 import {
   GettingThere,
   SpotActions,
@@ -14,7 +14,6 @@ import { stationById } from '@/data/stations'
 import { runnerNote } from '@/domain/directions/runnerNote'
 import type { RunnerPlan } from '@/domain/plan'
 import type { SpotPlan } from '@/domain/spotPlan'
-import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useFormat } from '@/hooks/useFormat'
 import { useOutside } from '@/hooks/useOutside'
 import { usePlan } from '@/hooks/usePlan'
@@ -40,7 +39,6 @@ function SpotDetail({ plan, spotPlan }: { plan: RunnerPlan; spotPlan: SpotPlan }
   const navigation = useAppNavigation()
   const format = useFormat()
   const { share } = useOutside()
-  const hasPainted = useAfterPaint(true)
   const { runner } = plan
   const { spot } = spotPlan
   const station = present(stationById(spot.stationId), `station of ${spot.id}`)
@@ -61,14 +59,12 @@ function SpotDetail({ plan, spotPlan }: { plan: RunnerPlan; spotPlan: SpotPlan }
         <SpotMap spot={spot} raceYear={runner.raceYear} bibColor={runner.bibColor} />
         <SpotTimes spotPlan={spotPlan} runner={runner} now={plan.now} />
       </Card>
-      {hasPainted && (
-        <>
-          <GettingThere spotPlan={spotPlan} station={station} bibColor={runner.bibColor} />
-          <SpotActions plan={plan} spotPlan={spotPlan} onTell={tellRunner} />
-          <StationCard station={station} />
-          <Tips spot={spot} bibColor={runner.bibColor} />
-        </>
-      )}
+      <AfterPaint>
+        <GettingThere spotPlan={spotPlan} station={station} bibColor={runner.bibColor} />
+        <SpotActions plan={plan} spotPlan={spotPlan} onTell={tellRunner} />
+        <StationCard station={station} />
+        <Tips spot={spot} bibColor={runner.bibColor} />
+      </AfterPaint>
     </Screen>
   )
 }
