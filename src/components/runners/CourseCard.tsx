@@ -4,10 +4,9 @@ import { Card, Text } from '@/components/shared'
 import { radius, space } from '@/constants/theme'
 import { formatCount } from '@/domain/format'
 import { estimatedMeters } from '@/domain/pace'
-import { daysUntilRace, nextRaceYear } from '@/domain/time'
 import { useNow } from '@/hooks/useClock'
 import { themedStyles } from '@/hooks/useColors'
-import { useEntrants } from '@/hooks/useNextRace'
+import { useEntrants, useNextRace } from '@/hooks/useNextRace'
 
 interface CourseCardProps {
   /** Rows under the map. */
@@ -18,7 +17,7 @@ interface CourseCardProps {
 export function CourseCard({ children }: CourseCardProps): ReactNode {
   const styles = useStyles()
   const now = useNow()
-  const raceYear = nextRaceYear(now)
+  const { raceYear, days } = useNextRace()
   const started = useEntrants().flatMap(({ runner, progress, index }) =>
     now >= progress.start
       ? {
@@ -29,7 +28,6 @@ export function CourseCard({ children }: CourseCardProps): ReactNode {
         }
       : [],
   )
-  const days = daysUntilRace(raceYear, now)
   const countdown = days > 0 ? `${formatCount(days, 'day')} to go` : 'Race day'
   return (
     <Card flush>
