@@ -3,8 +3,8 @@ import { raceMorning, rewoundTo, whyNoRehearsal } from '@/domain/rehearsal'
 import type { Instant } from '@/domain/time'
 import { clamp } from '@/utils/numbers'
 import { isRehearsing, useClockStore } from './clockStore'
-import { currentSituation } from './currentSituation'
 import { clearFeedback } from './feedbackStore'
+import { currentSituation } from './snapshot'
 import { currentData, keeper, useData } from './userDataStore'
 
 export function startRehearsal(): void {
