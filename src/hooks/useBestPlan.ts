@@ -8,7 +8,7 @@ import type { DayChoices, Runner } from '@/domain/records'
 import type { Situation } from '@/domain/situation'
 import { floorMinute, isRaceDay, nextRaceYear } from '@/domain/time'
 import { runInSlices } from '@/utils/work'
-import { useDayChoices } from './useDayChoices'
+import { useSettledChoices } from './useDayChoices'
 import { useSituation } from './usePlan'
 
 interface BestPlanState {
@@ -30,7 +30,7 @@ function* search(
 /** Searches between frames, and only while the calling screen is in view. */
 export function useBestPlan(isWanted = true): BestPlanState {
   const situation = useSituation()
-  const { choices, planned } = useDayChoices()
+  const { choices, planned } = useSettledChoices()
   const isFocused = useIsFocused()
   const { now, origin, heading, sightings, misses, settings } = situation
   const place = origin.kind === 'known' ? origin.place : null

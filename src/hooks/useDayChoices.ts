@@ -5,7 +5,8 @@ import {
   type SpotChoice,
 } from '@/domain/dayPlan/choices'
 import type { DayChoices, Runner } from '@/domain/records'
-import { currentData, edit, useData } from '@/stores/userDataStore'
+import { currentData, editTimeless, useData } from '@/stores/userDataStore'
+import { useAfterPaint } from './useAfterPaint'
 import { useEntrants } from './useNextRace'
 
 type Choose = (change: Partial<DayChoices>) => void
@@ -21,14 +22,27 @@ interface DayChoiceState {
 }
 
 const choose: Choose = (change) =>
-  edit((data) => ({ ...data, dayChoices: { ...data.dayChoices, ...change } }))
+  editTimeless((data) => ({ ...data, dayChoices: { ...data.dayChoices, ...change } }))
 
 function chooseSpot(spotId: string, choice: SpotChoice): void {
   choose({ spots: withSpotChoice(currentData().dayChoices.spots, spotId, choice) })
 }
 
+const useStoredChoices = (): DayChoices => useData(({ dayChoices }) => dayChoices)
+
+/** For the controls that make the choices. */
 export function useDayChoices(): DayChoiceState {
-  const choices = useData(({ dayChoices }) => dayChoices)
+  return useStateOf(useStoredChoices())
+}
+
+/** For what is planned from the choices. It follows a frame late, so that a control answers first. */
+export function useSettledChoices(): DayChoiceState & { isBehind: boolean } {
+  const latest = useStoredChoices()
+  const settled = useAfterPaint(latest) ?? latest
+  return { ...useStateOf(settled), isBehind: settled !== latest }
+}
+
+function useStateOf(choices: DayChoices): DayChoiceState {
   const inRace = useEntrants()
   const entrants = inRace.map(({ runner }) => runner)
   return {

@@ -8,14 +8,14 @@ import { StationSheet } from '@/components/origin/StationSheet'
 import { Button, Card, EmptyState, Screen } from '@/components/shared'
 import type { Chance } from '@/domain/dayPlan/day'
 import { LIMITS } from '@/domain/records'
-import { useDayChoices } from '@/hooks/useDayChoices'
+import { useSettledChoices } from '@/hooks/useDayChoices'
 import { useSituation } from '@/hooks/usePlan'
 import { useAppNavigation } from '@/navigation/routes'
 
 export function DayPlanScreen(): ReactNode {
   const navigation = useAppNavigation()
   const { origin } = useSituation()
-  const { entrants, planned } = useDayChoices()
+  const { entrants, planned } = useSettledChoices()
   const [sheet, setSheet] = useState<'station' | 'runners' | null>(null)
   const pickStation = (): void => setSheet('station')
   const pickRunners = (): void => setSheet('runners')

@@ -17,9 +17,14 @@ keeper.store.subscribe(({ data }) => {
   if (!isRehearsing()) useData.setState(data, true)
 })
 
+/** Applies an edit that does not read the time, and leaves alone whatever is drawn from the clock. */
+export function editTimeless(change: (data: UserData) => UserData): void {
+  if (isRehearsing()) useData.setState(change, true)
+  else keeper.change(change)
+}
+
 /** Applies one of the domain's edits at the present instant. */
 export function edit(change: (data: UserData, now: Instant) => UserData): void {
   const now = tick()
-  if (isRehearsing()) useData.setState((data) => change(data, now), true)
-  else keeper.change((data) => change(data, now))
+  editTimeless((data) => change(data, now))
 }

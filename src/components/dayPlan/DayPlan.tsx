@@ -16,7 +16,7 @@ import type { Chance } from '@/domain/dayPlan/day'
 import { choicesWords, planHeadline, stopCountWords } from '@/domain/dayPlan/words'
 import type { Origin } from '@/domain/origin'
 import { useAfterPaint } from '@/hooks/useAfterPaint'
-import { useDayChoices } from '@/hooks/useDayChoices'
+import { useSettledChoices } from '@/hooks/useDayChoices'
 import { useFollowActions } from '@/hooks/useFollowedPlan'
 import { useShownPlan, type PlanView } from '@/hooks/useShownPlan'
 import { ChoicesSheet } from './ChoicesSheet'
@@ -51,7 +51,7 @@ export function DayPlan({
   openSpot,
   openDashboard,
 }: DayPlanProps): ReactNode {
-  const { choices, entrants, planned, mustPick } = useDayChoices()
+  const { choices, entrants, planned, mustPick, isBehind } = useSettledChoices()
   const { view, plan, best, followed, isSearching, canCompare, show } = useShownPlan(choices)
   const { follow, drop } = useFollowActions()
   const [sheet, setSheet] = useState<'choices' | 'share' | null>(null)
@@ -74,7 +74,7 @@ export function DayPlan({
     ) : (
       <Button
         label="Follow this plan"
-        disabled={isSearching}
+        disabled={isSearching || isBehind}
         onPress={() => {
           follow(plan)
           show('followed')

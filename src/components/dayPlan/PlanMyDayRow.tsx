@@ -6,12 +6,12 @@ import { space } from '@/constants/theme'
 import { namesAt, planHeadline } from '@/domain/dayPlan/words'
 import { LIMITS } from '@/domain/records'
 import { useBestPlan } from '@/hooks/useBestPlan'
-import { useDayChoices } from '@/hooks/useDayChoices'
+import { useSettledChoices } from '@/hooks/useDayChoices'
 import { useFollowedPlan } from '@/hooks/useFollowedPlan'
 
 /** Under the course map: what the best day holds or, once one is followed, what comes next. */
 export function PlanMyDayRow({ onPress }: { onPress: () => void }): ReactNode {
-  const { entrants, planned } = useDayChoices()
+  const { entrants, planned } = useSettledChoices()
   const followed = useFollowedPlan()
   const { best, isCurrent } = useBestPlan(!followed)
   if (entrants.length === 0) return null
