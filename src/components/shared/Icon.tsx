@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useTone, type Tone } from './Text'
 
 interface IconProps {
@@ -12,9 +12,7 @@ interface IconProps {
 /** A line icon in a text tone. It is decoration, so screen readers skip it. */
 export function Icon({ icon: Drawing, tone = 'text', size = 18 }: IconProps): ReactNode {
   const color = useTone(tone)
-  return (
-    <View aria-hidden>
-      <Drawing color={color} size={size} />
-    </View>
-  )
+  return <Drawing aria-hidden color={color} size={size} style={styles.icon} />
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } })
