@@ -17,5 +17,12 @@ export const PAGE_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined
 /** A browser's Back cannot be caught as Android's is. It shows only as a screen about to be removed. */
 export const HAS_BROWSER_BACK = Platform.OS === 'web'
 
-/** Lets a browser move a box as it is. Otherwise it paints all that is in the box again. */
-export const MOVES_WHOLE = Platform.select<ViewStyle>({ web: { transform: 'translateX(0)' } })
+/**
+ * Lets a browser move a box as it is. Otherwise it paints all that is in the box again. What
+ * overflows is cut off, past a margin that holds a focus ring.
+ */
+export const MOVES_WHOLE = Platform.select<
+  ViewStyle & { contain: string; overflowClipMargin: string }
+>({
+  web: { transform: 'translateX(0)', contain: 'layout paint', overflowClipMargin: '8px' },
+})
