@@ -40,8 +40,12 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
   // Out of sight, the card waits too, so that a tapped star answers first.
   const { isPast, onLayout, onScroll } = useScrolledPast()
   const heroPlan = isPast && settled ? settled : plan
-  // The bar comes a frame late but goes at once, so that there are never two sighting buttons.
-  const hasBar = settled !== null && needsBar(settled) && needsBar(plan)
+  // The bar comes and goes a frame late, but a screen reader never meets two sighting buttons.
+  const bar = settled && needsBar(settled) && (
+    <View aria-hidden={!needsBar(plan)}>
+      <SightingBar plan={settled} />
+    </View>
+  )
   const { runner } = plan
   const format = useFormat()
   const trip = useTripActions()
@@ -73,7 +77,7 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
             actions={<IconButton icon={Pencil} label="Edit runner" onPress={links.editRunner} />}
           />
         }
-        footer={hasBar && <SightingBar plan={settled} />}
+        footer={bar}
       >
         <SpotList plan={settled} onOpen={links.openSpot} onEdit={editSighting} onScroll={onScroll}>
           <FollowedPlanNotice runnerId={runner.id} onOpenPlan={links.openDayPlan} />

@@ -3,17 +3,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { AfterPaint, Button, Metric, Row, TextLink } from '@/components/shared'
+import { Button, Metric, Row, TextLink } from '@/components/shared'
 import { space } from '@/constants/theme'
 import { shortSide } from '@/domain/directions/sideWords'
 import { NextMoveRow } from './NextMoveRow'
 import type { HeroProps } from './types'
 
-export function AtSpot({
-  plan,
-  hero: { target, nextMove },
-  actions,
-}: HeroProps<'at-spot'>): ReactNode {
+export function AtSpot({ plan, hero: { target }, actions }: HeroProps<'at-spot'>): ReactNode {
   const { bibColor, lookFor, bib } = plan.runner
   const { spot } = target
   const marks = [lookFor, bib && `Bib ${bib}`].filter(Boolean).join('\n')
@@ -29,6 +25,16 @@ export function AtSpot({
         aria-label={`I saw them pass here, ${spot.name}`}
         onPress={() => actions.sawThemAt(spot)}
       />
+    </>
+  )
+}
+
+export function AtSpotDetails({
+  hero: { target, nextMove },
+  actions,
+}: HeroProps<'at-spot'>): ReactNode {
+  return (
+    <>
       <Row wrap justify="between" style={styles.links}>
         <TextLink
           icon={EyeOff}
@@ -43,9 +49,7 @@ export function AtSpot({
           onPress={actions.changeOrigin}
         />
       </Row>
-      <AfterPaint>
-        {nextMove && <NextMoveRow move={nextMove} onOpen={actions.openSpot} />}
-      </AfterPaint>
+      {nextMove && <NextMoveRow move={nextMove} onOpen={actions.openSpot} />}
     </>
   )
 }

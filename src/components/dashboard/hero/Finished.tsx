@@ -3,9 +3,9 @@ import { Column, Divider, Row, Text } from '@/components/shared'
 import { isRaceDay } from '@/domain/time'
 import { useFormat } from '@/hooks/useFormat'
 import { Reunion } from './Reunion'
-import type { HeroProps } from './types'
+import type { CardProps } from './types'
 
-export function Finished({ plan, actions }: Omit<HeroProps<'finished'>, 'hero'>): ReactNode {
+export function Finished({ plan, actions }: CardProps): ReactNode {
   const format = useFormat()
   const { runner, progress, now } = plan
   const isToday = isRaceDay(runner.raceYear, now)

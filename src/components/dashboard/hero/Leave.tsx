@@ -1,11 +1,11 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import Footprints from 'lucide-react-native/icons/footprints'
 import type { ReactNode } from 'react'
-import { AfterPaint, Button, Notice } from '@/components/shared'
+import { Button, Notice } from '@/components/shared'
 import { isRaceDay } from '@/domain/time'
 import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { SlippedOffer } from './SlippedOffer'
-import { TripBreakdown } from './TripBreakdown'
+import { RoomForBreakdown, TripBreakdown } from './TripBreakdown'
 import type { HeroProps } from './types'
 
 const WITHOUT_A_TRAIN = {
@@ -15,23 +15,27 @@ const WITHOUT_A_TRAIN = {
 
 export function Leave({
   plan,
-  hero: { target, slipped },
+  hero: { target },
   actions: { setOff },
 }: HeroProps<'leave'>): ReactNode {
   const { trip } = target.journey
   // A new leave time is painted first, and its parts a frame later.
-  const explained = useAfterPaint(target) ?? target
+  const explained = useAfterPaint(target)
   const isToday = isRaceDay(plan.runner.raceYear, plan.now)
   return (
     <>
       {trip.kind !== 'subway' && <Notice icon={Footprints} message={WITHOUT_A_TRAIN[trip.kind]} />}
-      {explained.journey.trip.kind !== 'none' && (
+      {!explained && trip.kind !== 'none' && <RoomForBreakdown />}
+      {explained && explained.journey.trip.kind !== 'none' && (
         <TripBreakdown move={explained} startInFull={!isToday} />
       )}
       {isToday && (
         <Button label="On my way" trailingIcon={ArrowRight} onPress={() => setOff(target)} />
       )}
-      <AfterPaint>{slipped && <SlippedOffer move={slipped} onSetOff={setOff} />}</AfterPaint>
     </>
   )
+}
+
+export function LeaveDetails({ hero: { slipped }, actions }: HeroProps<'leave'>): ReactNode {
+  return slipped && <SlippedOffer move={slipped} onSetOff={actions.setOff} />
 }

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react'
 import { OriginQuestion } from '@/components/origin/OriginQuestion'
 import { WaveTimesNote } from '@/components/runnerForm/WaveTimesNote'
 import { Card, Text } from '@/components/shared'
-import type { Hero } from '@/domain/hero'
 import { useColors } from '@/hooks/useColors'
 import { useIsAwayFromNewYork } from '@/hooks/useFormat'
 import { Answer } from './Answer'
@@ -11,12 +10,11 @@ import { FinishArea } from './FinishArea'
 import { Finished } from './Finished'
 import { Leave } from './Leave'
 import { OnTheWay } from './OnTheWay'
-import type { AnsweringKind, HeroProps } from './types'
-
-type NextStepCardProps = Omit<HeroProps<Hero['kind']>, 'hero'>
+import { StepDetails } from './StepDetails'
+import type { AnsweringKind, CardProps, HeroProps } from './types'
 
 /** The one thing to do now for a runner. */
-export function NextStepCard({ plan, actions }: NextStepCardProps): ReactNode {
+export function NextStepCard({ plan, actions }: CardProps): ReactNode {
   const { warning } = useColors()
   const isAway = useIsAwayFromNewYork()
   const { hero, runner, progress, now } = plan
@@ -29,6 +27,7 @@ export function NextStepCard({ plan, actions }: NextStepCardProps): ReactNode {
         <>
           <Answer plan={plan} hero={hero} actions={actions} />
           <WhatToDo plan={plan} hero={hero} actions={actions} />
+          <StepDetails plan={plan} actions={actions} />
         </>
       )}
       {awaitsWave && <WaveTimesNote raceYear={runner.raceYear} />}

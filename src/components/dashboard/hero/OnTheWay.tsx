@@ -1,16 +1,15 @@
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check'
 import type { ReactNode } from 'react'
-import { AfterPaint, Button, Notice, Row } from '@/components/shared'
+import { Button, Notice, Row } from '@/components/shared'
 import { WayThere } from '@/components/trip/WayThere'
 import { minutesUntil, roundMinute } from '@/domain/time'
 import { NextMoveRow } from './NextMoveRow'
 import type { HeroProps } from './types'
 
 export function OnTheWay({ plan, hero, actions }: HeroProps<'on-the-way'>): ReactNode {
-  const { runner, now } = plan
-  const { target, dueAt, nextMove } = hero
+  const { target, dueAt } = hero
   const { spot, passing } = target
-  const isTight = minutesUntil(roundMinute(passing.earliest), Math.max(now, dueAt)) < 0
+  const isTight = minutesUntil(roundMinute(passing.earliest), Math.max(plan.now, dueAt)) < 0
   return (
     <>
       {isTight && !target.mayBeLate && (
@@ -20,10 +19,19 @@ export function OnTheWay({ plan, hero, actions }: HeroProps<'on-the-way'>): Reac
         <Button grow icon={MapPinCheck} label="I'm here" onPress={() => actions.arriveAt(spot)} />
         <Button grow variant="outline" label="Cancel trip" onPress={actions.cancelTrip} />
       </Row>
-      <AfterPaint>
-        <WayThere move={target} bibColor={runner.bibColor} />
-        {nextMove && <NextMoveRow move={nextMove} onOpen={actions.openSpot} />}
-      </AfterPaint>
+    </>
+  )
+}
+
+export function OnTheWayDetails({
+  plan,
+  hero: { target, nextMove },
+  actions,
+}: HeroProps<'on-the-way'>): ReactNode {
+  return (
+    <>
+      <WayThere move={target} bibColor={plan.runner.bibColor} />
+      {nextMove && <NextMoveRow move={nextMove} onOpen={actions.openSpot} />}
     </>
   )
 }

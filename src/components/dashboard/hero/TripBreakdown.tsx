@@ -72,6 +72,11 @@ export function TripBreakdown({ move, startInFull }: TripBreakdownProps): ReactN
   )
 }
 
+/** Keeps what follows in place until the breakdown comes. Most take two lines of parts. */
+export function RoomForBreakdown(): ReactNode {
+  return <View style={styles.room} />
+}
+
 function Segment({ kind, minutes }: TripPart): ReactNode {
   return <View style={[styles.mark, useFills()[kind], { flexGrow: minutes }]} />
 }
@@ -106,6 +111,7 @@ const useFills = themedStyles((colors) =>
 )
 
 const styles = StyleSheet.create({
+  room: { height: 90 },
   bar: { flexDirection: 'row', gap: 3 },
   mark: { width: 6, height: 6, borderRadius: radius.pill },
   brief: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },

@@ -25,10 +25,13 @@ export type HeroOf<Kind extends Hero['kind']> = Extract<Hero, { kind: Kind }>
 /** Every kind of card but the one that asks where to start. */
 export type AnsweringKind = Exclude<Hero['kind'], 'no-origin'>
 
-export interface HeroProps<Kind extends Hero['kind']> {
+export interface CardProps {
   plan: RunnerPlan
-  hero: HeroOf<Kind>
   actions: HeroLinks & HeroAnswers
+}
+
+export interface HeroProps<Kind extends Hero['kind']> extends CardProps {
+  hero: HeroOf<Kind>
 }
 
 /** Starts a new line inside a Text, without ending its phrase. */
