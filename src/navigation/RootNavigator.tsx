@@ -4,13 +4,9 @@ import type { ReactNode } from 'react'
 import { palettes, type Scheme } from '@/constants/theme'
 import { useScheme } from '@/hooks/useColors'
 import { OVERLAY_LISTENERS } from '@/hooks/useOverlays'
-import { AboutScreen } from '@/screens/AboutScreen'
-import { DashboardScreen } from '@/screens/DashboardScreen'
-import { DayPlanScreen } from '@/screens/DayPlanScreen'
-import { RunnerFormScreen } from '@/screens/RunnerFormScreen'
-import { SpotScreen } from '@/screens/SpotScreen'
 import { WELCOME_PAGES, WelcomeScreen } from '@/screens/WelcomeScreen'
 import { PRESENTATION } from './Curtain'
+import { LATER_SCREENS, useLoadLaterScreens } from './laterScreens'
 import { linking } from './linking'
 import { navigationRef, type StackParams } from './routes'
 import { behindCurtain, onStage } from './Stage'
@@ -39,6 +35,7 @@ interface RootNavigatorProps {
 export function RootNavigator({ onboarded, startAtHome }: RootNavigatorProps): ReactNode {
   const scheme = useScheme()
   const theme = navigationTheme(scheme)
+  useLoadLaterScreens()
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -57,23 +54,31 @@ export function RootNavigator({ onboarded, startAtHome }: RootNavigatorProps): R
             <Stack.Screen name="Tabs" component={TabNavigator} layout={behindCurtain} />
             <Stack.Screen
               name="RunnerForm"
-              component={RunnerFormScreen}
+              getComponent={LATER_SCREENS.RunnerForm}
               options={({ route }) => ({
                 title: route.params?.runnerId ? 'Edit runner' : 'Add runner',
               })}
             />
             <Stack.Screen
               name="Dashboard"
-              component={DashboardScreen}
+              getComponent={LATER_SCREENS.Dashboard}
               options={{ title: 'Runner' }}
             />
-            <Stack.Screen name="Spot" component={SpotScreen} options={{ title: 'Spot' }} />
+            <Stack.Screen
+              name="Spot"
+              getComponent={LATER_SCREENS.Spot}
+              options={{ title: 'Spot' }}
+            />
             <Stack.Screen
               name="DayPlan"
-              component={DayPlanScreen}
+              getComponent={LATER_SCREENS.DayPlan}
               options={{ title: 'Plan my day' }}
             />
-            <Stack.Screen name="About" component={AboutScreen} options={{ title: 'About' }} />
+            <Stack.Screen
+              name="About"
+              getComponent={LATER_SCREENS.About}
+              options={{ title: 'About' }}
+            />
           </>
         ) : (
           WELCOME_PAGES.map(({ name }) => (

@@ -8,7 +8,7 @@ import { useColorScheme } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { palettes } from '@/constants/theme'
-import { SchemeContext } from '@/hooks/useColors'
+import { SchemeContext, schemeOf } from '@/hooks/useColors'
 import { CrashScreen } from './CrashScreen'
 import { Frame } from './Frame'
 import { QuestionDialog } from './QuestionDialog'
@@ -24,7 +24,7 @@ export function Shell({
   children: ReactNode
   onRecover?: () => void
 }): ReactNode {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const scheme = schemeOf(useColorScheme())
   const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }))
 
   useEffect(() => {
