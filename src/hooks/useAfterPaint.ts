@@ -1,4 +1,5 @@
 // useDeferredValue starts its work at once, which holds up the very frame that should come first.
+import { useIsFocused } from '@react-navigation/native'
 import { startTransition, useEffect, useState } from 'react'
 
 function afterPaint(update: () => void): () => void {
@@ -13,12 +14,13 @@ export function useAfterPaint<T>(value: T): T | null {
   return painted
 }
 
-/** Counts from 1 to `total`, a frame at a time, so that a long page mounts without blocking taps. */
+/** Counts from 1 to `total`, a frame at a time while its screen is in front, to mount a long page. */
 export function useStagedCount(total: number): number {
   const [count, setCount] = useState(1)
+  const isGrowing = useIsFocused() && count < total
   useEffect(
-    () => (count < total ? afterPaint(() => setCount(count + 1)) : undefined),
-    [count, total],
+    () => (isGrowing ? afterPaint(() => setCount(count + 1)) : undefined),
+    [count, isGrowing],
   )
   return count
 }

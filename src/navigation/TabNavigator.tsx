@@ -9,9 +9,8 @@ import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
 import { useIsWide } from '@/hooks/useIsWide'
 import { OVERLAY_LISTENERS } from '@/hooks/useOverlays'
-import { RaceInfoScreen } from '@/screens/RaceInfoScreen'
 import { RunnersScreen } from '@/screens/RunnersScreen'
-import { SettingsScreen } from '@/screens/SettingsScreen'
+import { LATER_SCREENS } from './laterScreens'
 import { PillTabBar } from './PillTabBar'
 import type { TabParams } from './routes'
 import { SideTabBar } from './SideTabBar'
@@ -35,12 +34,13 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="Runners" component={RunnersScreen} options={tabOptions('Runners', Users)} />
       <Tab.Screen
         name="RaceInfo"
-        component={RaceInfoScreen}
-        options={tabOptions('Race info', Flag)}
+        getComponent={LATER_SCREENS.RaceInfo}
+        // Its top is the slowest to draw, so that is done once the first screen has settled.
+        options={{ ...tabOptions('Race info', Flag), lazy: false }}
       />
       <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={LATER_SCREENS.Settings}
         options={tabOptions('Settings', Settings2)}
       />
     </Tab.Navigator>
