@@ -13,6 +13,7 @@ jest.mock('@/domain/dayPlan/search', () => ({
 }))
 
 const searches = () => jest.mocked(search.searchStops).mock.calls.length
+const nextFrame = () => wait(20)
 const settle = () => wait(50)
 
 async function openPlan(data, now = JANUARY) {
@@ -47,6 +48,7 @@ it('shows a choice before the search for it ends, and says why a pin cannot work
   expect(screen.getByRole('checkbox', { name: 'Pin Bay Ridge' })).toBeChecked()
   expect(screen.getByText('Follow this plan', { hidden: true })).toBeDisabled()
   expect(searches()).toBe(before)
+  await nextFrame()
   await settle()
   expect(screen.getAllByText("Its station isn't fully step-free.")[0]).toBeOnTheScreen()
 })

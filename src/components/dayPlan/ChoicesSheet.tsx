@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import {
   ChoiceGroup,
   Column,
@@ -16,9 +17,8 @@ import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useDayChoices } from '@/hooks/useDayChoices'
 import { SpotChoiceRow } from './SpotChoiceRow'
 
-/** As many as a phone shows without scrolling. */
-const FIRST_SPOTS = 5
 const NO_LIMIT = 0
+const LEAST_ROW_HEIGHT = 66
 
 const STOP_LIMITS: readonly Choice<number>[] = [
   ...[1, 2, 3, 4, 5].map((value) => ({
@@ -47,7 +47,8 @@ export function ChoicesSheet({ outcome, refusals, onClose }: ChoicesSheetProps):
 /** A component of its own, so that a tap on a choice does not render the sheet around it. */
 function Choices({ refusals }: Pick<ChoicesSheetProps, 'refusals'>): ReactNode {
   const { choices, choose, chooseSpot } = useDayChoices()
-  const shown = useAfterPaint(spots) ?? spots.slice(0, FIRST_SPOTS)
+  // The spots come a frame late, as the sheet slides in. Their card is its full height at once.
+  const shown = useAfterPaint(spots) ?? []
   return (
     <Column gap="md">
       <SectionLabel>Most stops</SectionLabel>
@@ -72,7 +73,7 @@ function Choices({ refusals }: Pick<ChoicesSheetProps, 'refusals'>): ReactNode {
         />
       </GroupedCard>
       <SectionLabel>Pin or skip a spot</SectionLabel>
-      <GroupedCard>
+      <GroupedCard style={styles.spots}>
         {shown.map((spot) => {
           const refusal = refusals.find((each) => each.spot === spot)
           return (
@@ -89,3 +90,5 @@ function Choices({ refusals }: Pick<ChoicesSheetProps, 'refusals'>): ReactNode {
     </Column>
   )
 }
+
+const styles = StyleSheet.create({ spots: { minHeight: spots.length * LEAST_ROW_HEIGHT } })
