@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one'
 import { useShallow } from 'zustand/react/shallow'
 import { atlas } from '@/data/atlas'
 import { entrantsOf, type Entrant } from '@/domain/entrants'
@@ -5,9 +6,12 @@ import { nextRaceOf, type NextRace } from '@/domain/guide/nextRace'
 import { useClockStore } from '@/stores/clockStore'
 import { useSnapshot } from './useSnapshot'
 
+// Every part that shows the race asks at each tick.
+const nextRaceAt = memoizeOne(nextRaceOf)
+
 /** The same object all day. */
 export function useNextRace(): NextRace {
-  return useClockStore(useShallow(({ now }) => nextRaceOf(now)))
+  return useClockStore(useShallow(({ now }) => nextRaceAt(now)))
 }
 
 /** The user's runners in the next race. Those of a past race stay in theirs. */

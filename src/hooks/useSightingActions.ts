@@ -18,7 +18,7 @@ import { newId } from '@/services/ids'
 import { guardPageExit } from '@/services/pageExit'
 import { tick } from '@/stores/clockStore'
 import { ask, dismissToast, toast, useFeedbackStore, type Question } from '@/stores/feedbackStore'
-import { currentSituation } from '@/stores/snapshot'
+import { latestSnapshot } from '@/stores/snapshot'
 import { currentData, edit } from '@/stores/userDataStore'
 import { useFormat } from './useFormat'
 import { askForSpot, askForStart } from './useSightingFollowUp'
@@ -36,7 +36,7 @@ interface SightingActions {
 function commit(format: Format, runner: Runner, change: SightingChange): void {
   edit((data) => withSightingChange(data, change))
   confirmByTouch()
-  const situation = currentSituation()
+  const { situation } = latestSnapshot()
   toast({
     message: confirmationOf(atlas, format, change, planRunner(atlas, situation, runner)),
     action: {

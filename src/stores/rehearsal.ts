@@ -2,13 +2,14 @@ import { atlas } from '@/data/atlas'
 import { raceMorning, rewoundTo, whyNoRehearsal } from '@/domain/rehearsal'
 import type { Instant } from '@/domain/time'
 import { clamp } from '@/utils/numbers'
-import { isRehearsing, useClockStore } from './clockStore'
+import { isRehearsing, tick, useClockStore } from './clockStore'
 import { clearFeedback } from './feedbackStore'
-import { currentSituation } from './snapshot'
+import { latestSnapshot } from './snapshot'
 import { currentData, keeper, useData } from './userDataStore'
 
 export function startRehearsal(): void {
-  const situation = currentSituation()
+  tick()
+  const { situation } = latestSnapshot()
   if (whyNoRehearsal(currentData().runners, situation.now)) return
   const { data, span } = raceMorning(atlas, currentData(), situation)
   // An Undo or a question left over from one side must not act on the other's data.

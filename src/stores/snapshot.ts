@@ -11,7 +11,7 @@ import {
   type SpectatorData,
 } from '@/domain/situation'
 import type { Instant } from '@/domain/time'
-import { tick, useClockStore } from './clockStore'
+import { useClockStore } from './clockStore'
 import { useDeviceStore } from './deviceStore'
 import { currentData, useData } from './userDataStore'
 
@@ -63,10 +63,4 @@ export function latestSnapshot(): Snapshot {
 export function watchSnapshot(onChange: () => void): () => void {
   const stops = [useClockStore, useDeviceStore, useData].map((store) => store.subscribe(onChange))
   return () => stops.forEach((stop) => stop())
-}
-
-/** The situation at the present instant, for an action. Screens take theirs from `useSituation`. */
-export function currentSituation(): Situation {
-  tick()
-  return latestSnapshot().situation
 }
