@@ -1,4 +1,4 @@
-import { Platform, type KeyboardTypeOptions, type ViewStyle } from 'react-native'
+import { Platform, type KeyboardTypeOptions, type ViewProps, type ViewStyle } from 'react-native'
 
 /** The number pads have no colon. These are the keyboards that show digits beside one. */
 export const TIME_KEYBOARD = Platform.select<KeyboardTypeOptions>({
@@ -25,4 +25,14 @@ export const MOVES_WHOLE = Platform.select<
   ViewStyle & { contain: string; overflowClipMargin: string }
 >({
   web: { transform: 'translateX(0)', contain: 'layout paint', overflowClipMargin: '8px' },
+})
+
+/**
+ * A browser follows a touch with pretend mouse events and a move of the focus, all before the click.
+ * This leaves only the click, so that a tap is as quick as on a phone and keeps the keyboard up.
+ */
+export const SKIP_PRETEND_MOUSE = Platform.select<ViewProps['onPointerDown']>({
+  web: (event) => {
+    if (event.nativeEvent.pointerType === 'touch') event.preventDefault()
+  },
 })

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import { SKIP_PRETEND_MOUSE } from '@/constants/platform'
 import { radius, TARGET_SIZE } from '@/constants/theme'
 import { themedStyles } from '@/hooks/useColors'
 
@@ -15,6 +16,7 @@ export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactNo
     <Pressable
       role="button"
       disabled={disabled}
+      onPointerDown={SKIP_PRETEND_MOUSE}
       style={({ pressed }) => [
         styles.target,
         style,
