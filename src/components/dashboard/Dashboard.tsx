@@ -35,7 +35,7 @@ function needsBar({ hero, runner, progress, now }: RunnerPlan): boolean {
 }
 
 export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardLinks }): ReactNode {
-  // The hero card answers first, and what lies under it follows a frame later.
+  // The hero card answers first, and what lies around it follows a frame later.
   const settled = useAfterPaint(plan)
   // Out of sight, the card waits too, so that a tapped star answers first.
   const { isPast, onLayout, onScroll } = useScrolledPast()
@@ -72,7 +72,7 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
         header={
           <ScreenHeader
             title={runner.name}
-            subtitle={paceWords(plan, format)}
+            subtitle={paceWords(settled ?? plan, format)}
             onBack={links.goBack}
             actions={<IconButton icon={Pencil} label="Edit runner" onPress={links.editRunner} />}
           />
