@@ -103,7 +103,15 @@ const useStyles = themedStyles((colors) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   divided: { borderTopWidth: 1, borderColor: colors.border },
-  spot: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 11 },
+  spot: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 7,
+    // Keeps the focus ring clear of the next row, which would cover it.
+    marginVertical: space.xs,
+  },
   body: { flex: 1, gap: space.xs },
   words: { flex: 1 },
   stateBeside: { alignItems: 'flex-end', gap: 1 },
