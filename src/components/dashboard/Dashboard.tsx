@@ -47,6 +47,8 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
     </View>
   )
   const { runner } = plan
+  // An edited goal shows at once.
+  const headerPlan = settled?.runner === runner ? settled : plan
   const format = useFormat()
   const trip = useTripActions()
   const { sawThemAt } = useSightingActions(runner)
@@ -72,7 +74,7 @@ export function Dashboard({ plan, links }: { plan: RunnerPlan; links: DashboardL
         header={
           <ScreenHeader
             title={runner.name}
-            subtitle={paceWords(settled ?? plan, format)}
+            subtitle={paceWords(headerPlan, format)}
             onBack={links.goBack}
             actions={<IconButton icon={Pencil} label="Edit runner" onPress={links.editRunner} />}
           />
