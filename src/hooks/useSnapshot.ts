@@ -8,6 +8,7 @@ import {
   useSyncExternalStore,
 } from 'react'
 import { latestSnapshot, watchSnapshot, type Snapshot } from '@/stores/snapshot'
+import { deferred } from '@/utils/deferred'
 import { present } from '@/utils/lists'
 
 export type { Snapshot }
@@ -27,18 +28,13 @@ export function useLiveSnapshot(): Snapshot {
 
 /** Hands over the snapshot now and after each change, a moment late. Gives the way to stop. */
 function followLate(show: (snapshot: Snapshot) => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined
-  const showSoon = (): void => {
-    timer ??= setTimeout(() => {
-      timer = undefined
-      startTransition(() => show(latestSnapshot()))
-    }, CATCH_UP_MILLISECONDS)
-  }
-  showSoon()
-  const stop = watchSnapshot(showSoon)
+  const catchUp = (): void => startTransition(() => show(latestSnapshot()))
+  const { request, cancel } = deferred(catchUp, CATCH_UP_MILLISECONDS)
+  request()
+  const stop = watchSnapshot(request)
   return () => {
     stop()
-    clearTimeout(timer)
+    cancel()
   }
 }
 

@@ -1,6 +1,7 @@
 // When alerts are worked out again. Each function starts watching, and gives the way to stop.
 import { shallow } from 'zustand/shallow'
 import { MINUTE } from '@/domain/time'
+import { deferred } from '@/utils/deferred'
 import { reconciler, rehearseAlerts } from './alertStore'
 import { useClockStore } from './clockStore'
 import type { DataState } from './dataKeeper'
@@ -10,23 +11,6 @@ import { keeper, useData } from './userDataStore'
 /** Milliseconds for the screen to answer a tap before any alert is worked out. */
 export const PAINT_FIRST = 200
 
-interface Deferred {
-  request: () => void
-  /** Runs a waiting job at once. */
-  flush: () => void
-}
-
-function deferred(job: () => unknown): Deferred {
-  let timer: ReturnType<typeof setTimeout> | null = null
-  const flush = (): void => {
-    if (timer === null) return
-    clearTimeout(timer)
-    timer = null
-    job()
-  }
-  return { request: () => void (timer ??= setTimeout(flush, PAINT_FIRST)), flush }
-}
-
 /** Leaves out the ledger, which the reconciler writes itself. */
 const inputsOf = ({ data, problem }: DataState): object => ({
   ...data,
@@ -35,7 +19,7 @@ const inputsOf = ({ data, problem }: DataState): object => ({
 })
 
 export function followRealDay(): () => void {
-  const { request, flush } = deferred(() => reconciler.reconcile())
+  const { request, flush } = deferred(() => reconciler.reconcile(), PAINT_FIRST)
   const stopData = keeper.store.subscribe((state, before) => {
     if (!shallow(inputsOf(state), inputsOf(before))) request()
   })
@@ -62,7 +46,7 @@ export function followRealDay(): () => void {
 }
 
 export function followRehearsal(): () => void {
-  const { request, flush } = deferred(rehearseAlerts)
+  const { request, flush } = deferred(rehearseAlerts, PAINT_FIRST)
   const stopClock = useClockStore.subscribe(request)
   const stopData = useData.subscribe(request)
   request()
